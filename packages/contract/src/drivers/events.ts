@@ -1,0 +1,3 @@
+import type { z } from 'zod';
+
+export const driversEvents = [] as const satisfies readonly z.ZodObject[];

@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+const server = (engine: string) => ({
+  test: {
+    name: engine,
+    include: ['apps/server/**/*.test.ts'],
+    env: { TEST_ENGINE: engine },
+    globalSetup: 'apps/server/test/prepare-databases.ts',
+    setupFiles: 'scripts/seed-properties.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/**/*.test.ts', 'apps/office/**/*.test.ts'],
+          setupFiles: 'scripts/seed-properties.ts',
+          testTimeout: 60_000,
+        },
+      },
+      server('embedded'),
+      ...(process.env.TEST_DATABASE_URL ? [server('postgres')] : []),
+    ],
+  },
+});
