@@ -1,4 +1,5 @@
 import { distanceM, toLngLat, type LngLat, type Point } from './geo';
+import type { RouteStep } from './route-step';
 
 export interface Route {
   distanceM: number;
@@ -6,6 +7,8 @@ export interface Route {
   geometry: LngLat[];
   /** A straight line is labelled as one wherever it is shown. */
   kind: 'road' | 'straight';
+  /** In driving order. A straight line has none. */
+  steps?: RouteStep[];
 }
 
 export interface RouteProvider {
