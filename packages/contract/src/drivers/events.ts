@@ -1,3 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
-export const driversEvents = [] as const satisfies readonly z.ZodObject[];
+export const driversEvents = [
+  /** To the owner, when one of their documents was sent or reviewed. */
+  z.object({ type: z.literal('documents_changed') }),
+] as const satisfies readonly z.ZodObject[];
