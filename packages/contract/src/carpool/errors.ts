@@ -1,3 +1,26 @@
 import type { ErrorTable } from '../error-table';
 
-export const carpoolErrors = {} as const satisfies ErrorTable;
+export const carpoolErrors = {
+  licence_required: [403, 'Publishing a trip needs an approved licence'],
+  own_trip: [403, 'You cannot book your own trip'],
+  trip_cancelled: [409, 'The trip was cancelled'],
+  trip_departed: [409, 'The trip has already left'],
+  trip_locked: [409, 'Route, time and price cannot change once a booking is accepted'],
+  seats_below_taken: [409, 'Seats cannot fall below those already taken'],
+  not_enough_seats: [409, 'The trip does not have that many seats left'],
+  already_booked: [409, 'You already have a booking on this trip'],
+  booking_closed: [409, 'The booking was already declined, cancelled or completed'],
+  not_completed: [409, 'Only a completed booking can be rated'],
+  already_rated: [409, 'The booking was already rated'],
+  no_show_too_early: [409, 'A no-show needs an accepted booking whose departure has passed'],
+  too_many_trips: [409, 'You have as many upcoming trips as an account may hold'],
+  too_many_bookings: [409, 'No more requests can be made, by you or on this trip'],
+  too_many_alerts: [409, 'You have as many trip alerts as an account may hold'],
+  departure_too_soon: [422, 'The departure must be at least 30 minutes from now'],
+  departure_too_far: [422, 'The date must be within a year from now'],
+  day_has_passed: [422, 'That day and time have passed'],
+  same_place: [422, 'The origin and the destination must differ'],
+  too_many_seats: [422, "The seats cannot exceed the vehicle's, less the driver's"],
+  off_route: [422, 'The trip does not pass near the pick-up and then the drop-off'],
+  idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request'],
+} as const satisfies ErrorTable;

@@ -1,3 +1,8 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { notification, unread } from './schemas';
 
-export const notificationsEvents = [] as const satisfies readonly z.ZodObject[];
+export const notificationsEvents = [
+  z.object({ type: z.literal('notification'), notification }),
+  /** Some were read, perhaps on another of the user's devices. */
+  z.object({ type: z.literal('notifications_read'), ...unread.shape }),
+] as const satisfies readonly z.ZodObject[];
