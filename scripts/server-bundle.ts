@@ -5,7 +5,7 @@ import manifest from '../package.json';
 export const serverBundle: BuildOptions = {
   entryPoints: {
     carpool: 'apps/server/src/main.ts',
-    'engine-thread': 'apps/server/src/db/embedded/engine-thread.ts',
+    'engine-thread': 'apps/server/src/db/embedded/engine-worker.ts',
   },
   outdir: 'dist/server',
   bundle: true,

@@ -1,0 +1,1 @@
+export type CarpoolTables = Record<never, never>;

@@ -1,0 +1,8 @@
+export interface DriversTables {
+  documents: {
+    id: string;
+    ownerId: string;
+    kind: 'licence' | 'id_card' | 'registration';
+    status: 'pending' | 'approved' | 'rejected';
+  };
+}

@@ -1,0 +1,3 @@
+export interface PlacesTables {
+  managerLinks: { userId: string; placeId: string };
+}
