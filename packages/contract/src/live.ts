@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { placesEvents } from './places/events';
-import { zonesEvents } from './zones/events';
 import { driversEvents } from './drivers/events';
 import { carpoolEvents } from './carpool/events';
 import { notificationsEvents } from './notifications/events';
@@ -43,7 +42,6 @@ export const serverMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account_changed') }),
   z.object({ type: z.literal('error'), code: z.string(), message: z.string() }),
   ...placesEvents,
-  ...zonesEvents,
   ...driversEvents,
   ...carpoolEvents,
   ...notificationsEvents,
