@@ -1,16 +1,15 @@
 import type { Country } from '@carpool/rules/country';
 import type { Language } from '@carpool/rules/language';
+import type { ServiceType } from '@carpool/rules/place';
 import type { DocumentKind } from '../drivers/schemas';
 import type { Notice } from './schemas';
-
-type Service = Extract<Notice, { kind: 'back_in_stock' }>['service'];
 
 interface Phrases {
   /** A title, and what follows the notice's own details. */
   kinds: Record<Notice['kind'], [title: string, advice?: string]>;
   unknownKind: string;
   documents: Record<DocumentKind, string>;
-  services: Record<Service, string>;
+  services: Record<ServiceType, string>;
   zones: Record<Country, string>;
   /** Hermes has no dependable names of its own. Sunday and January come first. */
   weekdays: string[];

@@ -1,3 +1,4 @@
+import { SERVICE_TYPES } from '@carpool/rules/place';
 import { z } from 'zod';
 import { DOCUMENT_KINDS } from '../drivers/schemas';
 import { country, id, language, timestamp } from '../shapes';
@@ -50,7 +51,7 @@ const aboutPlace = record.extend({ placeId: id, placeName: z.string() });
 
 const stockNotification = aboutPlace.extend({
   kind: z.enum(['back_in_stock']),
-  service: z.enum(['petrol', 'diesel', 'gas_cylinder', 'wash', 'air', 'other']),
+  service: z.enum(SERVICE_TYPES),
 });
 
 const managerNotification = aboutPlace.extend({
