@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LngLat, type Point } from './geo';
 import { projectOnSegment } from './line';
+import { boundsOf, containsPoint } from './polygon';
 import type { SpeedZone } from './speed-zone';
 
 /** Boxing runs of segments, not single ones, makes the index several times quicker to build. */
@@ -43,33 +44,11 @@ export function indexZones(zones: readonly SpeedZone[]): ZoneIndex {
   if (pieces.length === 0) return { pieces, tree: null };
   const tree = new Flatbush(pieces.length, BOXES_PER_NODE);
   for (const { vertices } of pieces) {
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (const vertex of vertices) {
-      west = Math.min(west, vertex[0]);
-      east = Math.max(east, vertex[0]);
-      south = Math.min(south, vertex[1]);
-      north = Math.max(north, vertex[1]);
-    }
+    const { west, south, east, north } = boundsOf(vertices);
     tree.add(west, south, east, north);
   }
   tree.finish();
   return { pieces, tree };
-}
-
-/** Even-odd rule over every ring, which leaves the holes out. */
-function contains(rings: LngLat[][], { lat, lng }: Point): boolean {
-  let inside = false;
-  for (const ring of rings) {
-    let from = ring.at(-1);
-    for (const to of ring) {
-      if (from && from[1] > lat !== to[1] > lat) {
-        const crossingLng = from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]);
-        if (lng < crossingLng) inside = !inside;
-      }
-      from = to;
-    }
-  }
-  return inside;
 }
 
 /** The roads within reach of a position, each once, and the areas that contain it. */
@@ -86,7 +65,7 @@ export function zonesAround(
   for (const found of tree?.search(lng - dLng, lat - dLat, lng + dLng, lat + dLat) ?? []) {
     const { zone, vertices } = pieces[found] as Piece;
     if (zone.geometry.type === 'Polygon') {
-      if (contains(zone.geometry.coordinates, position)) areas.push(zone);
+      if (containsPoint(zone.geometry.coordinates, position)) areas.push(zone);
       continue;
     }
     vertices.reduce((from, to) => {
