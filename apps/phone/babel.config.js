@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro turns import() into a lazy chunk; Jest needs it to be a require.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -1,0 +1,62 @@
+import type { InitialState } from '@react-navigation/native';
+import { Toaster } from 'burnt/web';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAccountSync } from '../api/account';
+import { CarpoolLive } from '../features/carpool/parts';
+import { DrivingOverlay } from '../features/driving/parts';
+import { PlacesSync } from '../features/places/parts';
+import { makeStyles, shape, useTheme } from '../ui/theme';
+import { linking } from './linking';
+import { Navigator } from './navigator';
+import { Providers } from './providers';
+
+function Shell(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  useAccountSync();
+  const toastStyle = {
+    background: colors.board,
+    color: colors.text,
+    border: `${shape.outline}px solid ${colors.outline}`,
+    borderRadius: shape.corner,
+    boxShadow: 'none',
+    fontSize: 15,
+    // A toast must not swallow a tap meant for the header beneath it.
+    pointerEvents: 'none',
+  } as const;
+  return (
+    <View style={styles.window}>
+      <View role="main" style={styles.column}>
+        <Navigator />
+        <DrivingOverlay />
+      </View>
+      {/* Every screen starts with a band of paint, in both themes. */}
+      <StatusBar style="dark" />
+      <Toaster position="top-center" toastOptions={{ style: toastStyle }} />
+      <PlacesSync />
+      <CarpoolLive />
+    </View>
+  );
+}
+
+export function App({ initialState }: { initialState?: InitialState }): ReactNode {
+  return (
+    <Providers linking={linking} initialState={initialState}>
+      <Shell />
+    </Providers>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.rule },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: shape.column,
+    outlineWidth: shape.outline,
+    outlineStyle: 'solid',
+    outlineColor: colors.outline,
+  },
+}));

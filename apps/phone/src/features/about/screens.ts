@@ -1,0 +1,9 @@
+import type { Screens } from '../../ui/navigation';
+
+declare module '../../ui/navigation' {
+  interface Routes {
+    About: undefined;
+  }
+}
+
+export const aboutScreens: Screens = {};

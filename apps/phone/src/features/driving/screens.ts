@@ -1,0 +1,3 @@
+import type { Screens } from '../../ui/navigation';
+
+export const drivingScreens: Screens = {};

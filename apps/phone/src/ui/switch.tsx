@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Row, type RowProps } from './row';
+import { makeStyles, shape } from './theme';
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The drawing alone, for a larger target that is itself the switch. */
+export function SwitchMark({ value }: { value: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.knob, value && styles.knobOn]}>
+        {value && <Icon name="check" size={14} color="chalk" />}
+      </View>
+    </View>
+  );
+}
+
+export function Switch({ label, value, onChange, disabled }: SwitchProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.target, (pressed || disabled) && styles.dimmed]}
+    >
+      <SwitchMark value={value} />
+    </Pressable>
+  );
+}
+
+/** A row that is a switch from edge to edge. */
+export function SwitchRow(
+  props: SwitchProps & Pick<RowProps, 'detail' | 'icon' | 'before'>,
+): ReactNode {
+  const { label, value, onChange, ...rest } = props;
+  return (
+    <Row
+      {...rest}
+      title={label}
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      after={<SwitchMark value={value} />}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { minHeight: shape.target, justifyContent: 'center' },
+  dimmed: { opacity: 0.6 },
+  track: {
+    width: 54,
+    height: 32,
+    padding: 3,
+    alignItems: 'flex-start',
+    borderWidth: shape.outline,
+    borderColor: colors.outline,
+    borderRadius: shape.corner,
+    backgroundColor: colors.wall,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.lagoon },
+  knob: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: shape.plateCorner,
+    backgroundColor: colors.textMuted,
+  },
+  knobOn: { backgroundColor: colors.onPaint },
+}));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
+import { SLAB_FONT, type ColorRole } from './palette';
+import { useInk } from './theme';
+
+const variants = StyleSheet.create({
+  display: { fontFamily: SLAB_FONT, fontSize: 30, lineHeight: 36 },
+  sign: {
+    fontFamily: SLAB_FONT,
+    fontSize: 18,
+    lineHeight: 24,
+    textTransform: 'uppercase',
+    letterSpacing: 0.4,
+  },
+  figure: { fontFamily: SLAB_FONT, fontSize: 20, lineHeight: 26 },
+  title: { fontWeight: '700', fontSize: 17, lineHeight: 24 },
+  body: { fontSize: 16, lineHeight: 24 },
+  label: { fontWeight: '700', fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 14, lineHeight: 20 },
+});
+
+/** Slab lettering is large already, and doubled it would break words in two. */
+const SLAB_MAX_SCALE = 1.3;
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof variants;
+  /** Ignored on paint, which has one legible ink. */
+  color?: ColorRole;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', color, center, style, ...rest }: TextProps): ReactNode {
+  const base = variants[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={'fontFamily' in base ? SLAB_MAX_SCALE : undefined}
+      style={[base, { color: useInk(color) }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}
