@@ -41,7 +41,7 @@ function withoutDuplicates(localities: Locality[]): Locality[] {
 
 /** The bundled and the imported localities as one list, found by name or by position. */
 export class Gazetteer {
-  private readonly localities: Locality[];
+  readonly localities: readonly Locality[];
   private names: NameIndex | undefined;
   private settlements: PointIndex<Locality> | undefined;
 

@@ -1,0 +1,2 @@
+export { countPlaces } from './counts';
+export { importPlaces, type MapPlace } from './import-map';
