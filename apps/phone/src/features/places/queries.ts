@@ -1,0 +1,2 @@
+export { receivePlaces, useHeldPlaces, useLivePlaces } from './copies';
+export { nearestLocality, usePlaceSearch } from './use-place-search';

@@ -1,0 +1,112 @@
+import type { Point } from '@carpool/rules/geo';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { IconSource } from '../../ui/icon';
+import { useTheme, type Paint } from '../../ui/theme';
+import { indexClusters, type ClusterIndex } from './clusters';
+import {
+  ClusterDrawing,
+  clusterSize,
+  PinDrawing,
+  pinSize,
+  USER_SIZE,
+  UserDrawing,
+} from './drawings';
+import type { Mark } from './surface-props';
+import type { Size, Viewport } from './viewport';
+import { useT } from './words';
+
+export interface Pin extends Point {
+  id: string;
+  /** What a screen reader says. */
+  label: string;
+  icon?: IconSource;
+  /** Instead of the icon: a letter or a number. */
+  text?: string;
+  tone?: Paint;
+}
+
+export interface MarkSources {
+  pins?: readonly Pin[];
+  /** Draws pins that would overlap as one count, which opens on a tap. */
+  cluster?: boolean;
+  /** Drawn larger, and never hidden in a cluster. */
+  selectedId?: string | null;
+  onPinPress?: (id: string) => void;
+  /** With a heading, it is drawn as a vehicle. */
+  user?: (Point & { heading?: number | null }) | null;
+}
+
+const NO_PINS: Pin[] = [];
+
+export function useMarks(
+  { pins = NO_PINS, cluster, selectedId, onPinPress, user }: MarkSources,
+  viewport: Viewport,
+  size: Size,
+  moveTo: (viewport: Viewport) => void,
+): Mark[] {
+  const t = useT();
+  const { scheme } = useTheme();
+  const lastIndex = useRef<ClusterIndex>(undefined);
+  const index = useMemo(
+    () => (cluster ? (lastIndex.current = indexClusters(pins, lastIndex.current)) : undefined),
+    [cluster, pins],
+  );
+  const found = index?.around(viewport, size);
+  const shown = new Set(found ? found.singles.map((single) => pins[single] as Pin) : pins);
+  const chosen = selectedId && pins.find(({ id }) => id === selectedId);
+  if (chosen) shown.add(chosen);
+
+  const marks = [...shown].map((pin): Mark => {
+    const { id, lat, lng, label, icon = 'pin', text, tone = 'coral' } = pin;
+    const selected = pin === chosen;
+    return {
+      ...{ id, lat, lng, label, ...pinSize(selected) },
+      look: JSON.stringify([scheme, icon, text, tone, selected]),
+      standing: true,
+      layer: selected ? 4 : 2,
+      drawing: <PinDrawing paint={tone} icon={icon} text={text} selected={selected} />,
+      onPress: onPinPress && (() => onPinPress(id)),
+    };
+  });
+
+  for (const { id, lat, lng, count, opensAtZoom } of found?.clusters ?? []) {
+    marks.push({
+      ...{ id: `cluster ${id}`, lat, lng, width: clusterSize(count), height: clusterSize(count) },
+      label: t('cluster', { count }),
+      look: `${scheme} ${count}`,
+      standing: false,
+      layer: 1,
+      drawing: <ClusterDrawing count={count} />,
+      onPress: () => moveTo({ centre: { lat, lng }, zoom: opensAtZoom, bearing: 0 }),
+    });
+  }
+
+  if (user) {
+    const turnDeg = user.heading == null ? null : Math.round(user.heading - viewport.bearing);
+    marks.push({
+      ...{ id: 'user', lat: user.lat, lng: user.lng, width: USER_SIZE, height: USER_SIZE },
+      label: t('you'),
+      look: `${scheme} ${turnDeg}`,
+      standing: false,
+      layer: 3,
+      drawing: <UserDrawing turnDeg={turnDeg} />,
+    });
+  }
+  return marks;
+}
+
+/** A mark where the surface has no markers of its own that take a press and a label. */
+export function MarkButton({ mark }: { mark: Mark }): ReactNode {
+  const { label, drawing, onPress } = mark;
+  return onPress ? (
+    // The list beside the map is the keyboard's way to the same places.
+    <Pressable role="button" aria-label={label} tabIndex={-1} hitSlop={6} onPress={onPress}>
+      {drawing}
+    </Pressable>
+  ) : (
+    <View accessible role="img" aria-label={label}>
+      {drawing}
+    </View>
+  );
+}
