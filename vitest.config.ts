@@ -1,9 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
+/** These choose their engines themselves, so one run is enough. */
+const ENGINE_SPECIFIC = ['apps/server/src/db/embedded/**', 'apps/server/src/cli/**'];
+
 const server = (engine: string) => ({
   test: {
     name: engine,
     include: ['apps/server/**/*.test.ts'],
+    exclude: ['**/node_modules/**', ...(engine === 'postgres' ? ENGINE_SPECIFIC : [])],
     env: { TEST_ENGINE: engine },
     globalSetup: 'apps/server/test/prepare-databases.ts',
     setupFiles: 'scripts/seed-properties.ts',

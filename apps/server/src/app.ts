@@ -20,6 +20,7 @@ import { routingFeature } from './features/routing/routes';
 import { webFeature } from './features/web/routes';
 import { zonesFeature } from './features/zones/routes';
 import type { Feature } from './http/feature';
+import { observe } from './http/observe';
 import { createLimits } from './http/rate-limit';
 import { registerEndpoint, type AnyHandler, type Guards } from './http/register';
 import { createHttpServer } from './http/server';
@@ -46,12 +47,14 @@ export async function createApp(platform: Platform, webDir?: string): Promise<Ap
     notificationsFeature(platform),
     carpoolFeature(platform, routing.provider),
     officeFeature(platform),
-    // After the features with indexes, so that sockets refetch only once those are rebuilt.
-    liveFeature(platform),
     ...(webDir ? [webFeature(platform, webDir)] : []),
   ];
+  // Made after the features with indexes, so that sockets refetch only once those are rebuilt.
+  const live = liveFeature(platform);
+  features.push(live);
 
   const http = createHttpServer(platform);
+  observe(http, platform, () => live.openSockets());
   await http.register(multipart);
   await http.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   const guards: Guards = {

@@ -6,6 +6,9 @@ import pg from 'pg';
 
 export type Engine = 'embedded' | 'postgres';
 
+/** Whether a PostgreSQL server is at hand. Tests that need one are skipped otherwise. */
+export const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
 /** A database to start from: a data folder to copy, or the name of a PostgreSQL template. */
 export interface Template {
   engine: Engine;

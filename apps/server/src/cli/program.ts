@@ -1,14 +1,19 @@
+import { existsSync } from 'node:fs';
 import { phone } from '@carpool/contract/shapes';
 import { formatPhone } from '@carpool/rules/phone';
 import { Command } from 'commander';
 import type { Mode } from '../db/migrate';
 import { makeAdmin, unlockSignIn } from '../features/accounts/service';
+import { backUp } from '../features/backup/backup';
+import { totalRows } from '../features/backup/manifest';
+import { restore } from '../features/backup/restore';
 import { importFiles } from '../features/imports/command';
 import { importOsm } from '../features/osm/command';
 import { portNumber } from '../platform/config';
+import { OperatorError } from '../platform/operator-error';
 import { VERSION } from '../platform/version';
 import { demo } from './demo';
-import { dataDirOption, parsedBy, withPlatform } from './options';
+import { dataDirOption, parsedBy, platformOptions, withPlatform } from './options';
 import { serve } from './serve';
 
 interface Data {
@@ -72,3 +77,23 @@ command(admin, 'unlock', "clear a number's sign-in block")
       console.log(`${formatPhone(number)} can sign in again.`);
     }),
   );
+
+command(program, 'backup <file>', 'save the database and files in one archive').action(
+  (file: string, options: Data) => {
+    const platform = platformOptions(options);
+    // A mistyped folder would otherwise be created, and backed up empty night after night.
+    if (!existsSync(platform.dataDir)) {
+      throw new OperatorError(`There is no data folder at ${platform.dataDir}. See --data-dir.`);
+    }
+    return withPlatform(options, async (opened) => {
+      console.log(`Saved ${totalRows(await backUp(opened, file))} rows and all files in ${file}.`);
+    });
+  },
+);
+
+command(program, 'restore <file>', 'load a backup, into either kind of database')
+  .option('--overwrite', 'replace the data that is already there')
+  .action(async (file: string, options: Data & { overwrite?: boolean }) => {
+    const manifest = await restore(platformOptions(options), file, options);
+    console.log(`Restored ${totalRows(manifest)} rows and all files, as of ${manifest.createdAt}.`);
+  });

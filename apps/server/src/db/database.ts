@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../platform/config';
@@ -43,7 +44,8 @@ export async function lock(db: Db, name: string): Promise<void> {
 
 /** Opens PostgreSQL or the embedded engine. Both are reached through `pg`, so both behave alike. */
 export async function openDatabase(options: OpenOptions): Promise<Database> {
-  const { config, log } = options;
+  const { config, dataDir, log } = options;
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const embedded = config.DATABASE_URL ? undefined : await openEmbedded(options);
   const connection: pg.ClientConfig = {
     ...(embedded?.connection ?? { connectionString: config.DATABASE_URL }),

@@ -33,7 +33,7 @@ function checkAccess(access: Access, caller: Caller | undefined): void {
 
 function send(reply: FastifyReply, endpoint: Endpoint, result: unknown): FastifyReply {
   const status = endpoint.creates ? 201 : 200;
-  reply.header('cache-control', 'no-store');
+  reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
   if (result instanceof RawReply) {
     reply
       .code(result.status ?? status)

@@ -21,6 +21,9 @@ export interface BusEvent {
 
 type Handler<Payload> = (payload: Payload) => void | Promise<void>;
 
+/** How a running server shows in `pg_stat_activity`. */
+export const LISTENER_NAME = 'carpool server';
+
 const PG_CHANNEL = 'carpool';
 const ECHO = 'echo';
 const RETRY_MS = 500;
@@ -63,7 +66,11 @@ export class Bus {
   }
 
   async start(): Promise<void> {
-    const client = new pg.Client({ ...this.connection, query_timeout: 4 * PING_MS });
+    const client = new pg.Client({
+      ...this.connection,
+      application_name: LISTENER_NAME,
+      query_timeout: 4 * PING_MS,
+    });
     this.#client = client;
     const lost = (error: unknown): void => void this.#reconnect(client, error);
     // A connection that only listens would never notice that the network had gone.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative } from 'node:path';
 
 export interface StoredFile {
   path: string;
@@ -32,6 +32,15 @@ export async function syncTree(folder: string): Promise<void> {
   await syncPath(folder);
 }
 
+/** The relative paths of all files under a folder, which is made if it is missing. */
+export async function pathsUnder(folder: string): Promise<string[]> {
+  await mkdir(folder, { recursive: true });
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => relative(folder, join(entry.parentPath, entry.name)));
+}
+
 export const filesRoot = (dataDir: string): string => join(dataDir, 'files');
 
 export function openFiles(dataDir: string): Files {
@@ -55,9 +64,8 @@ export function openFiles(dataDir: string): Files {
       return path;
     },
     async list(folder) {
-      await mkdir(join(root, folder), { recursive: true });
       const found: StoredFile[] = [];
-      for (const name of await readdir(join(root, folder))) {
+      for (const name of await pathsUnder(join(root, folder))) {
         // Another process may remove the file at any moment.
         const stats = await stat(join(root, folder, name)).catch(() => null);
         if (stats) found.push({ path: `${folder}/${name}`, writtenAtMs: stats.mtimeMs });

@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { openDatabase, type OpenOptions } from '../db/database';
 import { migrate, type Mode } from '../db/migrate';
 import { Bus } from './bus';
@@ -32,7 +31,6 @@ export type OpenPlatform = Platform & { close(): Promise<void> };
 
 export async function openPlatform(options: PlatformOptions): Promise<OpenPlatform> {
   const { config, dataDir, log, clock = systemClock } = options;
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const database = await openDatabase(options);
   try {
     const mode = await migrate(database.db, options.mode);

@@ -2,6 +2,7 @@ import type { Tx } from '../../platform/store';
 import { endSessions } from './sessions';
 import { unlockSignIn } from './sign-in-records';
 
+export { ACCOUNT_RETENTION_DAYS } from './retention';
 export { authenticate, endSessions, sessionsEnded, type Session } from './sessions';
 export { unlockSignIn } from './sign-in-records';
 export {

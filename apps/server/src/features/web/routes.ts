@@ -8,6 +8,7 @@ import type { Config } from '../../platform/config';
 import type { Platform } from '../../platform/platform';
 import { VERSION } from '../../platform/version';
 import { serveAppLinks } from './app-links';
+import { servePublicPages } from './public-pages';
 import { serveSinglePageApp } from './single-page-app';
 
 /** Pages reach this server only, and the host of a configured map style. */
@@ -45,6 +46,7 @@ export function webFeature({ config, mode }: Platform, webDir: string): Feature 
       await serveSinglePageApp(app, '/app', join(webDir, 'app'));
       await serveSinglePageApp(app, '/office', join(webDir, 'office'));
       serveAppLinks(app, config);
+      servePublicPages(app, config);
 
       const document = openApiDocument(VERSION) as StaticDocumentSpec['document'];
       await app.register(swagger, { mode: 'static', specification: { document } });
