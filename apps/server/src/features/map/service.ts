@@ -1,0 +1,2 @@
+export { importLocalities, listLocalities } from './localities';
+export { writeShapes, type Shape } from './shapes';

@@ -1,0 +1,33 @@
+import { countryAt } from '@carpool/geodata/country-at';
+import { COUNTRIES, type Country } from '@carpool/rules/country';
+import { toPoint, type Point } from '@carpool/rules/geo';
+import { toVertex, vertexOf, type Extract } from './extract';
+import { toDegrees } from './geometry';
+
+/** An extract is cut a little outside its country, and keeps whole any way that crosses the cut. */
+const SPILL = { withinM: 20_000, mostShare: 0.2 };
+
+/** The common border runs north to south, with Togo to the west. */
+function isNearNeighbour({ lat, lng }: Point, country: Country): boolean {
+  const towards = (country === 'BJ' ? -1 : 1) * toDegrees(SPILL.withinM);
+  return [0.25, 1].some((share) => countryAt({ lat, lng: lng + share * towards }) !== country);
+}
+
+/** The countries that a file describes, as against those that it only spills into. */
+export function countriesCovered({ nodes, ways }: Extract): Country[] {
+  const points = [
+    ...nodes.map(({ x, y }) => toVertex(x, y)),
+    ...ways.map((way) => vertexOf(way, 0)),
+  ].map(toPoint);
+  const found = COUNTRIES.map((country) => ({
+    country,
+    inside: points.filter((point) => countryAt(point) === country),
+  }));
+  const total = found.reduce((sum, { inside }) => sum + inside.length, 0);
+  return found
+    .filter(({ country, inside }) => {
+      if (inside.length > SPILL.mostShare * total) return true;
+      return inside.filter((point) => !isNearNeighbour(point, country)).length > inside.length / 2;
+    })
+    .map(({ country }) => country);
+}

@@ -1,0 +1,1 @@
+export { buildRoadTiles, routerVersion } from './valhalla';

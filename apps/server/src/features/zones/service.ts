@@ -1,0 +1,3 @@
+export { applyDrawnZones } from './drawn';
+export { importZones, type ImportedZone } from './imported';
+export { zoneCountry } from './queries';
