@@ -1,5 +1,7 @@
 import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LngLat, type Point } from '../geo';
 import { measureLine, projectOnSegment } from '../line';
+import type { Bounds } from '../point-index';
+import { boundsOf } from '../polygon';
 import type { Route } from '../route';
 import { MINUTE_MS } from '../time';
 import type { NamedPoint } from './trip';
@@ -29,24 +31,10 @@ export interface Spot extends Point {
   gapM: number;
 }
 
-export type Box = [west: number, south: number, east: number, north: number];
-
-export function boxAround({ lat, lng }: Point, radiusM: number): Box {
+function boundsAround({ lat, lng }: Point, radiusM: number): Bounds {
   const dLat = radiusM / METRES_PER_DEGREE;
   const dLng = dLat / Math.cos(lat * RADIANS_PER_DEGREE);
-  return [lng - dLng, lat - dLat, lng + dLng, lat + dLat];
-}
-
-export function boxOf(vertices: LngLat[]): Box {
-  return vertices.reduce<Box>(
-    ([west, south, east, north], [lng, lat]) => [
-      Math.min(west, lng),
-      Math.min(south, lat),
-      Math.max(east, lng),
-      Math.max(north, lat),
-    ],
-    [Infinity, Infinity, -Infinity, -Infinity],
-  );
+  return { west: lng - dLng, south: lat - dLat, east: lng + dLng, north: lat + dLat };
 }
 
 /** `vertex` is the index in the geometry at which the route reaches a named point. */
@@ -58,9 +46,10 @@ export function courseOf(
   const alongM = (vertex: number): number => segments[vertex]?.startM ?? lengthM;
   // Nobody drives along a straight line, so it is near no one.
   const road = kind === 'road' ? geometry : [];
-  const boxes: Box[] = [];
+  const boxes: number[] = [];
   for (let first = 0; first < road.length - 1; first += BLOCK_SEGMENTS) {
-    boxes.push(boxOf(road.slice(first, first + BLOCK_SEGMENTS + 1)));
+    const { west, south, east, north } = boundsOf(road.slice(first, first + BLOCK_SEGMENTS + 1));
+    boxes.push(west, south, east, north);
   }
   return {
     points: points.map(({ label, lat, lng, vertex }) => ({
@@ -72,7 +61,7 @@ export function courseOf(
     lengthM,
     durationMin,
     road: new Float32Array(road.flatMap(([lng, lat], vertex) => [lng, lat, alongM(vertex)])),
-    boxes: new Float32Array(boxes.flat()),
+    boxes: new Float32Array(boxes),
   };
 }
 
@@ -83,7 +72,7 @@ export function delayMs({ lengthM, durationMin }: Course, alongM: number): numbe
 
 /** The named points within reach, and the nearest spot of each passage of the road. */
 export function spotsNear(course: Course, position: Point, radiusM: number): Spot[] {
-  const [west, south, east, north] = boxAround(position, radiusM);
+  const { west, south, east, north } = boundsAround(position, radiusM);
   const spots: Spot[] = [];
   for (const { label, lat, lng, alongM } of course.points) {
     if (lat < south || lat > north) continue;

@@ -1,0 +1,106 @@
+import type { Course } from '@carpool/rules/carpool/course';
+import { NEAR_M } from '@carpool/rules/carpool/match';
+import { METRES_PER_DEGREE, type Point } from '@carpool/rules/geo';
+
+export interface Departure {
+  id: string;
+  departMs: number;
+  seatsLeft: number;
+  /** The trip's public summary as JSON, less its closing brace. */
+  openJson: string;
+}
+
+/** A route, and the open trips that take it, by time and then by id. */
+export interface Line {
+  routeId: string;
+  course: Course;
+  departures: Departure[];
+}
+
+const CELLS_PER_DEGREE = 5;
+/** The widest radius in degrees, with room for a degree of longitude to shrink up to 17° north. */
+const REACH = (NEAR_M.max / METRES_PER_DEGREE) * 1.05;
+const cellKey = (column: number, row: number): number => column * 4096 + row;
+const cellOf = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
+
+/** Every cell from which a passenger could be near the course, at the widest radius. */
+function cellsInReach({ points, boxes }: Course): Set<number> {
+  const parts = points.map(({ lng, lat }) => Float32Array.of(lng, lat, lng, lat));
+  for (let i = 0; i < boxes.length; i += 4) parts.push(boxes.slice(i, i + 4));
+  const cells = new Set<number>();
+  for (const [west = 0, south = 0, east = 0, north = 0] of parts) {
+    for (let column = cellOf(west - REACH); column <= cellOf(east + REACH); column++) {
+      for (let row = cellOf(south - REACH); row <= cellOf(north + REACH); row++) {
+        cells.add(cellKey(column, row));
+      }
+    }
+  }
+  return cells;
+}
+
+/** The position of the first departure that does not come before a time and an id. */
+export function firstFrom(departures: Departure[], atMs: number, id = ''): number {
+  let [low, high] = [0, departures.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const other = departures[middle];
+    if (other && (other.departMs < atMs || (other.departMs === atMs && other.id < id))) {
+      low = middle + 1;
+    } else high = middle;
+  }
+  return low;
+}
+
+/**
+ * The open trips, grouped by route. Geometry is the costly part of a search, and it is asked once
+ * for each route, however many trips take it.
+ */
+export class TripIndex {
+  readonly #lines = new Map<string, Line>();
+  readonly #cells = new Map<number, Set<Line>>();
+  readonly #trips = new Map<string, { line: Line; departMs: number }>();
+
+  courseOf(routeId: string): Course | undefined {
+    return this.#lines.get(routeId)?.course;
+  }
+
+  /** The trip must not be in the index already. */
+  add(departure: Departure, routeId: string, course: Course): void {
+    const line = this.#lines.get(routeId) ?? this.#open(routeId, course);
+    const { id, departMs } = departure;
+    line.departures.splice(firstFrom(line.departures, departMs, id), 0, departure);
+    this.#trips.set(id, { line, departMs });
+  }
+
+  remove(id: string): void {
+    const trip = this.#trips.get(id);
+    if (!trip) return;
+    const { line, departMs } = trip;
+    this.#trips.delete(id);
+    line.departures.splice(firstFrom(line.departures, departMs, id), 1);
+    if (line.departures.length > 0) return;
+    this.#lines.delete(line.routeId);
+    for (const key of cellsInReach(line.course)) this.#cells.get(key)?.delete(line);
+  }
+
+  /** The lines that may pass near both points. None that does is left out. */
+  linesNear(from: Point, to: Point): Line[] {
+    const [a, b] = [from, to].map(({ lng, lat }) =>
+      this.#cells.get(cellKey(cellOf(lng), cellOf(lat))),
+    );
+    if (!a || !b) return [];
+    const [few, many] = a.size < b.size ? [a, b] : [b, a];
+    const lines: Line[] = [];
+    for (const line of few) if (many.has(line)) lines.push(line);
+    return lines;
+  }
+
+  #open(routeId: string, course: Course): Line {
+    const line: Line = { routeId, course, departures: [] };
+    this.#lines.set(routeId, line);
+    for (const key of cellsInReach(course)) {
+      this.#cells.set(key, (this.#cells.get(key) ?? new Set<Line>()).add(line));
+    }
+    return line;
+  }
+}
