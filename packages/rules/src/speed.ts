@@ -10,7 +10,7 @@ export const KMH_PER_MS = 3.6;
 /** Longer than this without a usable reading, and the speed is unknown. */
 export const STALE_AFTER_MS = 5 * SECOND_MS;
 
-const KMH_PER_MPH = 1.609344;
+export const KMH_PER_MPH = 1.609344;
 const AMBER_OVER_KMH = 5;
 const RED_OVER_KMH = 15;
 const SLOWEST_ALERT_KMH = 10;

@@ -1,13 +1,13 @@
-import type { ComponentType } from 'react';
+import { lazyPart } from '../../ui/lazy';
 
-/** Drawn over every screen. */
-export const DrivingOverlay: ComponentType = () => null;
+export { registerTrackingTask as registerDrivingTask } from '../../platform/tracking';
+export { DrivingOverlay } from './overlay';
+export { DrivingToggle } from './toggle';
 
-/** Home's switch for driving mode. */
-export const DrivingToggle: ComponentType = () => null;
+export const DrivingSettings = lazyPart(() =>
+  import('./settings-section').then((m) => m.SettingsSection),
+);
 
-/** The driving section of Settings. */
-export const DrivingSettings: ComponentType = () => null;
-
-/** Called as the app's code is first run, before any screen exists. */
-export function registerDrivingTask(): void {}
+export const SimulatedSpeed = lazyPart(() =>
+  import('./simulated-speed').then((m) => m.SimulatedSpeed),
+);

@@ -1,3 +1,14 @@
 import type { Screens } from '../../ui/navigation';
 
-export const drivingScreens: Screens = {};
+declare module '../../ui/navigation' {
+  interface Routes {
+    SimulatedDrive: undefined;
+  }
+}
+
+export const drivingScreens: Screens = {
+  SimulatedDrive: {
+    path: 'simulated-drive',
+    load: () => import('./simulation-screen').then((m) => m.SimulationScreen),
+  },
+};

@@ -1,0 +1,96 @@
+import type { Point } from '@carpool/rules/geo';
+import type { ServiceType } from '@carpool/rules/place';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServiceInfo } from '../../api/service-info';
+import { common } from '../../i18n/words';
+import { openInMapsApp } from '../../platform/maps-app';
+import { Button, IconButton } from '../../ui/button';
+import { useNavigation } from '../../ui/navigation';
+import { Screen } from '../../ui/screen';
+import { Notice } from '../../ui/states';
+import { toast } from '../../ui/toast';
+import { startDrivingOrExplain, useDrivingMode } from '../driving/queries';
+import { Instruction } from './instruction';
+import { createJourney, type Journey } from './journey';
+import { JourneyBar } from './journey-bar';
+import { JourneyMap } from './journey-map';
+import { toggleVoice, useVoice } from './voice';
+import { useT } from './words';
+
+export interface Destination extends Point {
+  label: string;
+  placeId?: string;
+  service?: ServiceType;
+}
+
+function Road({ journey, destination }: { journey: Journey; destination: Destination }): ReactNode {
+  const state = useStore(journey.store);
+  return (
+    <>
+      <Instruction state={state} />
+      <JourneyMap state={state} destination={destination} />
+      <JourneyBar state={state} destination={destination} />
+    </>
+  );
+}
+
+export function JourneyView({ destination }: { destination: Destination }): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const demo = useServiceInfo()?.demo;
+  const { muted } = useVoice();
+  const [journey] = useState(() => createJourney(destination));
+  const driving = useDrivingMode() !== 'off';
+  const focused = useIsFocused();
+  useEffect(() => (driving && focused ? journey.follow() : undefined), [journey, driving, focused]);
+
+  /** Speed alerts carry on, but two voices would talk over each other. */
+  async function handOff(): Promise<void> {
+    if (await openInMapsApp(destination)) navigation.goBack();
+    else toast.error(common('noApp'));
+  }
+
+  if (!driving) {
+    return (
+      <Screen title={destination.label}>
+        <Notice
+          icon="navigate"
+          title={t('paused')}
+          body={t('pausedHint')}
+          action={{ label: t('resume'), onPress: () => void startDrivingOrExplain() }}
+        />
+        <Button
+          variant="link"
+          icon="external"
+          label={t('mapsApp')}
+          onPress={() => void handOff()}
+        />
+        {demo && (
+          <Button
+            variant="link"
+            icon="play"
+            label={t('trySimulation')}
+            onPress={() => navigation.replace('SimulatedDrive')}
+          />
+        )}
+      </Screen>
+    );
+  }
+  const actions = (
+    <>
+      <IconButton
+        icon={muted ? 'mute' : 'sound'}
+        label={t(muted ? 'unmute' : 'mute')}
+        onPress={toggleVoice}
+      />
+      <IconButton icon="external" label={t('mapsApp')} onPress={() => void handOff()} />
+    </>
+  );
+  return (
+    <Screen fill title={destination.label} actions={actions}>
+      <Road journey={journey} destination={destination} />
+    </Screen>
+  );
+}
