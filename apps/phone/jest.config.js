@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const UNCOMPILED = [
   'react-native',
   '@react-native',
@@ -15,11 +17,13 @@ const UNCOMPILED = [
   'flatqueue',
 ];
 
+const mocks = readdirSync(`${__dirname}/test/mocks`).map((name) => `<rootDir>/test/mocks/${name}`);
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts', ...mocks],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -1,13 +1,16 @@
 import type { InitialState } from '@react-navigation/native';
 import { Toaster } from 'burnt/web';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccountSync } from '../api/account';
 import { CarpoolLive } from '../features/carpool/parts';
 import { DrivingOverlay } from '../features/driving/parts';
+import { NotificationsLive } from '../features/notifications/parts';
 import { PlacesSync } from '../features/places/parts';
-import { makeStyles, shape, useTheme } from '../ui/theme';
+import { useLanguage } from '../i18n/language';
+import { applySystemLook } from '../platform/system-look';
+import { makeStyles, shape, useTheme, useThemeChoice } from '../ui/theme';
 import { linking } from './linking';
 import { Navigator } from './navigator';
 import { Providers } from './providers';
@@ -15,6 +18,12 @@ import { Providers } from './providers';
 function Shell(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { choice } = useThemeChoice();
+  const language = useLanguage();
+  useEffect(
+    () => applySystemLook({ theme: choice, background: colors.wall, language }),
+    [choice, colors, language],
+  );
   useAccountSync();
   const toastStyle = {
     background: colors.board,
@@ -37,6 +46,7 @@ function Shell(): ReactNode {
       <Toaster position="top-center" toastOptions={{ style: toastStyle }} />
       <PlacesSync />
       <CarpoolLive />
+      <NotificationsLive />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { aboutScreens } from '../features/about/screens';
 import { carpoolScreens } from '../features/carpool/screens';
 import { drivingScreens } from '../features/driving/screens';
+import { galleryScreens } from '../features/gallery/screens';
 import { guidanceScreens } from '../features/guidance/screens';
 import { iDriveScreens } from '../features/i-drive/screens';
 import { notificationsScreens } from '../features/notifications/screens';
@@ -22,4 +23,5 @@ export const screens = Object.entries({
   ...signInScreens,
   ...aboutScreens,
   ...settingsScreens,
+  ...galleryScreens,
 }) as [keyof Routes, ScreenEntry<keyof Routes>][];

@@ -33,3 +33,12 @@ export const useNavigation = (): NativeStackNavigationProp<ParamList> => useAnyN
 
 /** Navigates from outside any screen: an overlay, a tapped notification. */
 export const navigationRef = createNavigationContainerRef<ParamList>();
+
+/** Runs an action now, or as soon as the navigator is mounted. */
+export function whenNavigable(action: () => void): void {
+  if (navigationRef.isReady()) return action();
+  const unsubscribe = navigationRef.addListener('ready', () => {
+    unsubscribe();
+    action();
+  });
+}

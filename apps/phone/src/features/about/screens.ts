@@ -6,4 +6,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const aboutScreens: Screens = {};
+export const aboutScreens: Screens = {
+  About: {
+    path: 'about',
+    load: () => import('./about-screen').then((module) => module.AboutScreen),
+  },
+};

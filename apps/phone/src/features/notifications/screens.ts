@@ -6,4 +6,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const notificationsScreens: Screens = {};
+export const notificationsScreens: Screens = {
+  Notifications: {
+    path: 'notifications',
+    load: () => import('./notifications-screen').then((module) => module.NotificationsScreen),
+  },
+};

@@ -6,4 +6,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const settingsScreens: Screens = {};
+export const settingsScreens: Screens = {
+  Settings: {
+    path: 'settings',
+    load: () => import('./settings-screen').then((module) => module.SettingsScreen),
+  },
+};

@@ -6,4 +6,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const signInScreens: Screens = {};
+export const signInScreens: Screens = {
+  SignIn: {
+    path: 'sign-in',
+    load: () => import('./sign-in-screen').then((module) => module.SignInScreen),
+  },
+};

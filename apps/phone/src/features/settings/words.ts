@@ -1,0 +1,53 @@
+import { defineCatalogue } from '../../i18n/catalogue';
+
+export const { t, useT } = defineCatalogue('settings', {
+  en: {
+    title: 'Settings',
+    guest: 'Sign in to book a seat, offer a trip or manage a station.',
+    name: 'Your name',
+    changeName: 'Change my name',
+    display: 'Display',
+    language: 'Language',
+    theme: 'Theme',
+    system: 'Auto',
+    light: 'Light',
+    dark: 'Dark',
+    yourData: 'Your data',
+    privacy: 'Privacy',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutBody: 'Your trips and bookings stay in your account, and are erased from this phone.',
+    signedOut: 'You are signed out',
+    delete: 'Delete my account',
+    deleteTitle: 'Delete your account?',
+    deleteBody:
+      'Your vehicles and documents are erased. Your upcoming trips and bookings are cancelled, and the people concerned are told. This cannot be undone.',
+    deleteConfirm: 'Delete for good',
+    deleted: 'Your account has been deleted',
+  },
+  fr: {
+    title: 'Réglages',
+    guest: 'Connectez-vous pour réserver une place, proposer un trajet ou gérer une station.',
+    name: 'Votre nom',
+    changeName: 'Modifier mon nom',
+    display: 'Affichage',
+    language: 'Langue',
+    theme: 'Thème',
+    system: 'Auto',
+    light: 'Clair',
+    dark: 'Sombre',
+    yourData: 'Vos données',
+    privacy: 'Confidentialité',
+    signOut: 'Se déconnecter',
+    signOutTitle: 'Se déconnecter ?',
+    signOutBody:
+      'Vos trajets et réservations restent dans votre compte, et sont effacés de ce téléphone.',
+    signedOut: 'Déconnexion effectuée',
+    delete: 'Supprimer mon compte',
+    deleteTitle: 'Supprimer votre compte ?',
+    deleteBody:
+      'Vos véhicules et documents sont effacés. Vos trajets et réservations à venir sont annulés, et les personnes concernées sont prévenues. C’est définitif.',
+    deleteConfirm: 'Supprimer définitivement',
+    deleted: 'Votre compte a été supprimé',
+  },
+});
