@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../platform/store';
 import { notify } from '../notifications/service';
-import { tripNotice } from './announce';
+import { rideOf } from './announce';
 import { refuse } from './refuse';
 import { lockUser, type TripRow } from './rows';
 import { loadCourses, locate } from './trip-routes';
@@ -88,7 +88,8 @@ export async function alertWaitingPassengers(tx: Tx, trips: TripRow[]): Promise<
       told.add(userId + trip.id);
       const pickup = { ...wish.from, at: toIso(pickupMs) };
       const dropoff = { ...wish.to, at: toIso(Date.parse(trip.departAt) + match.dropoffDelayMs) };
-      await notify(tx, userId, tripNotice('trip_alert', 'passenger', trip, { pickup, dropoff }));
+      const ride = rideOf(trip, { pickup, dropoff });
+      await notify(tx, userId, { kind: 'trip_alert', role: 'passenger', ...ride });
     }
   }
 }

@@ -35,16 +35,13 @@ export function announceBooking(tx: Tx, trip: TripRow, booking: BookingRow): voi
   tx.live(topics, { type: 'booking_changed', bookingId, tripId, status });
 }
 
-export function tripNotice(
-  kind: TripNotice['kind'],
-  role: Party,
+/** How a notice describes a ride: by the passenger's own ends, or else by the trip's. */
+export function rideOf(
   trip: TripRow,
   ride?: Pick<BookingRow, 'pickup' | 'dropoff'>,
-): TripNotice {
+): Omit<TripNotice, 'kind' | 'role'> {
   const country = ride?.pickup?.country ?? trip.fromCountry;
   return {
-    kind,
-    role,
     tripId: trip.id,
     fromLabel: ride?.pickup?.label ?? trip.fromLabel,
     toLabel: ride?.dropoff?.label ?? trip.toLabel,
@@ -63,6 +60,6 @@ export async function tell(
   booking?: BookingRow,
 ): Promise<void> {
   const userId = party === 'driver' ? trip.driverId : booking?.passengerId;
-  const notice = tripNotice(kind, party, trip, booking);
+  const notice = { kind, role: party, ...rideOf(trip, booking) };
   await notify(tx, userId ?? [], { ...notice, bookingId: booking?.id, seats: booking?.seats });
 }

@@ -1,4 +1,4 @@
-import type { Notice } from '@carpool/contract/notifications/schemas';
+import type { Notice, TripNotice } from '@carpool/contract/notifications/schemas';
 import { toIso } from '@carpool/rules/time';
 import { sql } from 'kysely';
 import { jsonb } from '../../db/database';
@@ -33,4 +33,18 @@ export async function notify(tx: Tx, to: string | string[], notice: Notice): Pro
     tx,
     rows.map(({ id }) => id),
   );
+}
+
+/** Rewrites what someone was told about a booking, to take out what must not be kept. */
+export async function amendNotices(
+  { db }: Tx,
+  { userId, bookingId }: { userId: string; bookingId: string },
+  changes: Partial<TripNotice>,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ notice: sql`notice || ${jsonb(changes)}` })
+    .where('userId', '=', userId)
+    .where(sql`notice ->> 'bookingId'`, '=', bookingId)
+    .execute();
 }
