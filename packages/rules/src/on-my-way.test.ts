@@ -108,6 +108,7 @@ describe('when the destination runs out', () => {
     expect(ranOutOf(before, countedOn(before))).toBeUndefined();
     expect(ranOutOf(before, countedOn(before, 'diesel'))).toBe('diesel');
     expect(ranOutOf(after, countedOn(before))).toBe('petrol');
+    expect(ranOutOf(after, countedOn(before, 'wash'))).toBe('petrol');
     expect(ranOutOf(station('a', at(0), {}), countedOn(before))).toBe('petrol');
   });
 });

@@ -72,10 +72,9 @@ export function stopsAlong(
 }
 
 /** What a driver counts on at a station: the service asked for, else all that it has not run out of. */
-export function countedOn({ services }: Place, wanted?: ServiceType): ServiceType[] {
-  return services
-    .filter(({ type, status }) => (wanted ? type === wanted : status !== 'out_of_stock'))
-    .map(({ type }) => type);
+export function countedOn(place: Place, wanted?: ServiceType): ServiceType[] {
+  if (wanted && serviceOf(place, wanted)) return [wanted];
+  return place.services.filter(({ status }) => status !== 'out_of_stock').map(({ type }) => type);
 }
 
 /** The first of those services that the station no longer has. */

@@ -1,6 +1,9 @@
-import type { ComponentType } from 'react';
+import { lazyPart } from '../../ui/lazy';
+import { loadPlacesCode } from './screens';
 
 export { PlacesSync } from './places-sync';
+/** Shown under Home's search bar while it holds text. */
+export { Suggestions as PlaceSuggestions } from './suggestions';
+export { SERVICE_ICONS, useTerms } from './terms';
 
-/** Shown under Home's search bar while it holds text. Choosing one opens it. */
-export const PlaceSuggestions: ComponentType<{ query: string }> = () => null;
+export const OnMyWay = lazyPart(async () => (await loadPlacesCode()).OnMyWay);

@@ -1,2 +1,3 @@
 export { receivePlaces, useHeldPlaces, useLivePlaces } from './copies';
 export { nearestLocality, usePlaceSearch } from './use-place-search';
+export { useMyStations } from './my-stations';

@@ -1,11 +1,26 @@
+import type { ServiceType } from '@carpool/rules/place';
 import type { Screens } from '../../ui/navigation';
+import type { PlacesParams } from './list/params';
+
+interface PlaceParams {
+  id: string;
+  /** What the user is looking for there. */
+  service?: ServiceType;
+}
 
 declare module '../../ui/navigation' {
   interface Routes {
-    Places:
-      { category?: 'fuel' | 'car_wash' | 'gas' | 'garage' | 'other'; query?: string } | undefined;
-    PlaceDetail: { id: string };
+    Places: PlacesParams | undefined;
+    PlaceDetail: PlaceParams;
+    PlaceRoute: PlaceParams;
   }
 }
 
-export const placesScreens: Screens = {};
+/** One download, because Metro moves whatever two downloads share into Home's. */
+export const loadPlacesCode = (): Promise<typeof import('./lazy-code')> => import('./lazy-code');
+
+export const placesScreens: Screens = {
+  Places: { path: 'places', load: async () => (await loadPlacesCode()).PlacesScreen },
+  PlaceDetail: { path: 'places/:id', load: async () => (await loadPlacesCode()).DetailScreen },
+  PlaceRoute: { path: 'places/:id/route', load: async () => (await loadPlacesCode()).RouteScreen },
+};

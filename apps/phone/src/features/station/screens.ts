@@ -6,4 +6,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const stationScreens: Screens = {};
+export const stationScreens: Screens = {
+  StationArea: {
+    path: 'station',
+    load: () => import('./station-screen').then((m) => m.StationScreen),
+  },
+};

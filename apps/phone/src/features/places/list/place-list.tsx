@@ -1,0 +1,62 @@
+import { distanceM, type Point } from '@carpool/rules/geo';
+import type { Place } from '@carpool/rules/place';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../ui/theme';
+import { useNow } from '../../../ui/use-now';
+import { PlaceCard } from '../place-card';
+
+interface PlaceListProps {
+  rows: Place[];
+  origin: Point | null;
+  /** The place whose pin was tapped. It goes to the top. */
+  selected?: Place;
+  /** The list returns to its top when this changes. */
+  subject: string;
+  header: ReactElement | null;
+  empty: ReactElement;
+  onOpen: (id: string) => void;
+  onEndReached: () => void;
+}
+
+export function PlaceList(props: PlaceListProps): ReactNode {
+  const { rows, origin, selected, subject, header, empty, onOpen, onEndReached } = props;
+  const nowMs = useNow();
+  const list = useRef<FlashListRef<Place>>(null);
+  const selectedId = selected?.id;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject, selectedId]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={selected ? [selected, ...rows.filter(({ id }) => id !== selectedId)] : rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <PlaceCard
+            place={item}
+            distanceM={origin && distanceM(origin, item)}
+            nowMs={nowMs}
+            selected={item.id === selectedId}
+            onPress={() => onOpen(item.id)}
+          />
+        </View>
+      )}
+      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+      ListEmptyComponent={<View style={styles.row}>{empty}</View>}
+      contentContainerStyle={styles.content}
+      // A nearer place must appear at the top, not above what is in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.sm },
+  row: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,51 @@
+import { defineCatalogue } from '../../i18n/catalogue';
+
+export const { useT } = defineCatalogue('station', {
+  en: {
+    title: 'Station area',
+    guestTitle: 'For station managers',
+    guestBody: 'Sign in to tell drivers what your station has in stock.',
+    emptyTitle: 'No station yet',
+    emptyBody: 'Open your station’s page and tap “I manage this station”.',
+    find: 'Find my station',
+    view: 'See {{place}} as drivers do',
+    saving: 'Saving…',
+    savedAt: 'Saved at {{time}}',
+    savedOn: 'Saved {{day}} at {{time}}',
+    choose: 'Not confirmed yet',
+    stillCorrect: 'Still correct',
+    confirmed: 'Stock confirmed',
+    staleHint: 'Drivers are told that this stock is over a day old. Confirm it, or correct it.',
+    edit: 'Add or remove services',
+    editTitle: 'Services sold',
+    noServices: 'This station lists no service yet.',
+    removeTitle: 'Remove {{service}}?',
+    removeBody:
+      'Drivers will read that you do not sell it. If it has only run out, mark it “Out of stock” instead.',
+    remove: 'Remove the service',
+  },
+  fr: {
+    title: 'Espace station',
+    guestTitle: 'Pour les gérants',
+    guestBody: 'Connectez-vous pour indiquer aux conducteurs ce que votre station a en stock.',
+    emptyTitle: 'Aucune station',
+    emptyBody: 'Ouvrez la fiche de votre station et touchez « Je gère cette station ».',
+    find: 'Trouver ma station',
+    view: 'Voir {{place}} comme un conducteur',
+    saving: 'Enregistrement…',
+    savedAt: 'Enregistré à {{time}}',
+    savedOn: 'Enregistré {{day}} à {{time}}',
+    choose: 'Pas encore confirmé',
+    stillCorrect: 'Toujours exact',
+    confirmed: 'Stock confirmé',
+    staleHint:
+      'Les conducteurs voient que ce stock date de plus d’un jour. Confirmez-le ou corrigez-le.',
+    edit: 'Ajouter ou retirer un service',
+    editTitle: 'Services proposés',
+    noServices: 'Cette station ne propose encore aucun service.',
+    removeTitle: 'Retirer « {{service}} » ?',
+    removeBody:
+      'Les conducteurs liront que vous n’en proposez pas. S’il s’agit d’une rupture, choisissez plutôt « En rupture ».',
+    remove: 'Retirer le service',
+  },
+});
