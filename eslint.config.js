@@ -7,6 +7,7 @@ import ts from 'typescript-eslint';
 const tests = [
   '**/*.test.{ts,tsx}',
   'e2e/**',
+  'faults/**',
   'apps/phone/test/**',
   '**/*.{js,cjs,mjs}',
   '**/*.config.ts',

@@ -28,6 +28,7 @@ export default defineConfig({
         },
       },
       server('embedded'),
+      { test: { ...server('embedded').test, name: 'faults', include: ['faults/*.test.ts'] } },
       ...(process.env.TEST_DATABASE_URL ? [server('postgres')] : []),
     ],
   },

@@ -26,6 +26,6 @@ await Promise.all([
   run('vite --clearScreen false', { ...inBackground, cwd: 'apps/office' }),
   run('expo start', {
     cwd: 'apps/phone',
-    env: { EXPO_PUBLIC_SERVER_URL: `http://${address}:${PORT}` },
+    env: { SERVER_URL: `http://${address}:${PORT}` },
   }),
 ]).finally(() => bundler.dispose());

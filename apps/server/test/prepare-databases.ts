@@ -13,7 +13,7 @@ declare module 'vitest' {
 
 /** Creating an embedded database takes seconds, so every test file copies this one. */
 export default async function prepareDatabases(project: TestProject): Promise<() => Promise<void>> {
-  const sandbox = await createSandbox(project.name as Engine);
+  const sandbox = await createSandbox(project.config.env.TEST_ENGINE as Engine);
   const platform = await openPlatform({
     config: readConfig(sandbox.env),
     dataDir: sandbox.dataDir,

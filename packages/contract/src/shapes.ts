@@ -6,7 +6,10 @@ import { z } from 'zod';
 
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
-export const timestamp = z.iso.datetime({ offset: true });
+/** PostgreSQL takes neither the year 0 nor an offset of 16 hours, though ISO 8601 does. */
+export const timestamp = z.iso
+  .datetime({ offset: true })
+  .refine((at) => /^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/.test(at), 'Expected a real date and zone');
 export const country = z.enum(COUNTRIES);
 export const language = z.enum(LANGUAGES);
 

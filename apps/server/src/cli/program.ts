@@ -43,7 +43,8 @@ const imports = program.command('import').description('import map data, places o
 
 command(imports, 'osm [file-or-url...]', 'import OpenStreetMap extracts (.osm.pbf)')
   .option('--download', 'fetch the national extracts of Benin and Togo')
-  .action((sources: string[], options: Data & { download?: boolean }) =>
+  .option('--force', 'accept a file that looks partial or cut short')
+  .action((sources: string[], options: Data & { download?: boolean; force?: boolean }) =>
     withPlatform(options, (platform) => importOsm(platform, { sources, ...options })),
   );
 

@@ -1,6 +1,8 @@
 import { ApiError } from '@carpool/contract/errors';
 import type { FastifyReply } from 'fastify';
 
+/** A foreign key failed: what the request refers to was deleted while it ran. */
+const ROW_GONE = '23503';
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 /** Socket errors, and SQLSTATEs for a lost connection, too many of them, or a shutdown. */
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53300|57P0.)$/;
@@ -21,6 +23,7 @@ export function toApiError(error: unknown): ApiError {
   if (statusCode === 413) return new ApiError('too_large');
   if (statusCode === 403 || statusCode === 404) return new ApiError('not_found');
   if (statusCode >= 400 && statusCode < 500) return new ApiError('invalid_input', { message });
+  if (code === ROW_GONE) return new ApiError('not_found');
   if (DISK_FULL.test(code)) return new ApiError('storage_full');
   if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) return new ApiError('unavailable');
   return new ApiError('internal');

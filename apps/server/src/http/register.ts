@@ -66,7 +66,7 @@ export function registerEndpoint(
     url: path,
     onRequest: onRequest.filter((hook) => hook !== undefined),
     async handler(request, reply) {
-      const upload = endpoint.upload && (await readUpload(request, endpoint.upload));
+      const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
       const result = run({
         caller: request.caller,
         address: () => request.ip,

@@ -27,7 +27,9 @@ const BOOKKEEPING = ['installation', 'catalogue'];
 async function unpack(archive: string, staging: string): Promise<Manifest> {
   await access(archive);
   try {
-    await extract({
+    // The asynchronous form goes on writing after it has failed.
+    extract({
+      sync: true,
       file: archive,
       cwd: staging,
       strict: true,

@@ -90,3 +90,23 @@ test('too many topics are refused, and an oversized message or a flood closes th
   for (let i = 0; i < 300; i++) flood.send({ type: 'ping' });
   expect((await once(flood.socket, 'close'))[0]).toBe(1008);
 });
+
+test('a socket that never reads is dropped, and those that read miss nothing', async () => {
+  const [deaf, reading] = [
+    await server.live({ topics: [place] }),
+    await server.live({ topics: [place] }),
+  ];
+  const { openSockets } = server.app.features.find((feature) => 'openSockets' in feature);
+  deaf.socket.pause();
+  let sent = 0;
+  // The kernel's buffers take some megabytes first.
+  for (; openSockets() === 2 && sent < 10_000; sent += 20) {
+    await server.platform.store.transact(async (tx) => {
+      for (let i = 0; i < 20; i++)
+        tx.live(place, { type: 'error', code: `${i}`, message: 'x'.repeat(7000) });
+    });
+    if (sent % 200 === 0) await reading.flush();
+  }
+  await reading.flush();
+  expect([openSockets(), count(reading, 'error')]).toEqual([1, sent]);
+});

@@ -1,6 +1,8 @@
 import { DOCUMENT_RETENTION_DAYS as documents } from '@carpool/contract/drivers/schemas';
+import { NOTIFICATION_RETENTION_DAYS } from '@carpool/contract/notifications/schemas';
 import type { Language } from '@carpool/rules/language';
 import { ACCOUNT_RETENTION_DAYS as days } from '../accounts/service';
+import { CARPOOL_RETENTION_DAYS } from '../carpool/service';
 
 export interface PageText {
   title: string;
@@ -38,6 +40,7 @@ const privacy: Record<Language, PageText> = {
         'Combien de temps',
         `Demandes de code : ${days.codes} jour. Nombre de codes erronés : ${days.wrongGuesses} jours. Messages : ${days.messages} jours. Journal des administrateurs : ${days.audit} jours.`,
         `Photos de documents : ${documents.approved} jours après validation, ${documents.rejected} jours après refus, ${documents.pending} jours sans examen.`,
+        `Notifications : ${NOTIFICATION_RETENTION_DAYS} jours. Signalements : ${CARPOOL_RETENTION_DAYS.resolvedReports} jours après leur traitement.`,
         'Le reste est gardé au plus tard jusqu’à la suppression de votre compte.',
       ],
       [
@@ -75,6 +78,7 @@ const privacy: Record<Language, PageText> = {
         'For how long',
         `Code requests: ${days.codes} day. Counts of wrong codes: ${days.wrongGuesses} days. Messages: ${days.messages} days. Administrators’ log: ${days.audit} days.`,
         `Document photos: ${documents.approved} days after approval, ${documents.rejected} days after rejection, ${documents.pending} days if not reviewed.`,
+        `Notifications: ${NOTIFICATION_RETENTION_DAYS} days. Reports: ${CARPOOL_RETENTION_DAYS.resolvedReports} days after they are resolved.`,
         'Everything else is kept until you delete your account at the latest.',
       ],
       [
