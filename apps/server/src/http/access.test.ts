@@ -1,6 +1,7 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { endpoints } from '@carpool/contract/endpoints';
 import { expect, test } from 'vitest';
+import { createStation, makeManager } from '../../test/places';
 import { useTestServer } from '../../test/server';
 
 const routes = [];
@@ -36,13 +37,33 @@ const OPEN_TO_GUESTS = [
   'GET /trips/:id/reviews',
 ];
 
-async function statusFor(token, { method, path }) {
-  const response = await fetch(server.url + path.replace(/:\w+/g, crypto.randomUUID()), {
+/** Aims at the station where the path takes one, with a body that any manager's endpoint accepts. */
+async function statusFor(token, { method, path }, station) {
+  const filled = path
+    .replace(/^\/places\/:id/, `/places/${station.id}`)
+    .replace(/:\w+/g, crypto.randomUUID());
+  const response = await fetch(server.url + filled, {
     method,
-    headers: token ? { authorization: `Bearer ${token}` } : {},
+    headers: {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
+    body: method === 'GET' ? undefined : JSON.stringify({ status: 'available', type: 'wash' }),
   });
   await response.arrayBuffer();
   return response.status;
+}
+
+async function cast() {
+  const admin = await server.admin();
+  const station = await createStation(admin);
+  const users = {
+    passenger: await server.user(),
+    manager: await makeManager(admin, await server.user(), station),
+    rival: await makeManager(admin, await server.user(), await createStation(admin)),
+    admin,
+  };
+  return { station, callers: { guest: {}, forger: { token: `${admin.id}.guess` }, ...users } };
 }
 
 test('the server has every endpoint of the contract, and no other but its socket and webhook', () => {
@@ -59,38 +80,25 @@ test('guests may call only what is listed here, and /admin is for administrators
   ).toEqual([]);
 });
 
-test.each(all)('$method $path admits $access callers and no others', async (endpoint) => {
-  const [passenger, manager, admin] = [
-    await server.user(),
-    await server.user(),
-    await server.admin(),
-  ];
-  const place = await admin.api.createPlace({
-    body: { name: 'Station', category: 'fuel', lat: 6.37, lng: 2.39 },
-  });
-  await admin.api.linkManager({ params: place, body: { phone: manager.phone } });
+const strangers = { guest: 401, forger: 401 };
+const REFUSED = {
+  public: {},
+  optional: {},
+  user: strangers,
+  manager: { ...strangers, passenger: 403, rival: 403, admin: 403 },
+  admin: { ...strangers, passenger: 403, rival: 403, manager: 403 },
+};
+let people;
 
-  const callers = {
-    guest: undefined,
-    forger: `${admin.id}.guess`,
-    passenger: passenger.token,
-    manager: manager.token,
-    admin: admin.token,
-  };
+test.each(all)('$method $path admits $access callers and no others', async (endpoint) => {
+  // Signing out and deleting the account use their callers up.
+  const usesUp = /^(POST \/auth\/sign-out|DELETE \/me)$/.test(nameOf(endpoint));
+  const { station, callers } = await (usesUp ? cast() : (people ??= cast()));
   const refused = {};
-  for (const [who, token] of Object.entries(callers)) {
-    const status = await statusFor(token, endpoint);
+  for (const [who, { token }] of Object.entries(callers)) {
+    const status = await statusFor(token, endpoint, station);
     expect(status).toBeLessThan(500);
     if (status === 401 || status === 403) refused[who] = status;
   }
-  const strangers = { guest: 401, forger: 401 };
-  expect(refused).toEqual(
-    {
-      public: {},
-      optional: {},
-      user: strangers,
-      manager: { ...strangers, passenger: 403, admin: 403 },
-      admin: { ...strangers, passenger: 403, manager: 403 },
-    }[endpoint.access],
-  );
+  expect(refused).toEqual(REFUSED[endpoint.access]);
 });
