@@ -1,3 +1,5 @@
 import type { ErrorTable } from '../error-table';
 
-export const officeErrors = {} as const satisfies ErrorTable;
+export const officeErrors = {
+  own_account: [409, 'You cannot suspend your own account'],
+} as const satisfies ErrorTable;
