@@ -1,0 +1,42 @@
+import { DOCUMENT_STATUSES } from '@carpool/contract/drivers/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '../../api/hooks';
+import { formatAge, nameOfPerson } from '../../i18n/format';
+import { useAddressChoice } from '../../ui/address-state';
+import { Choice } from '../../ui/choice';
+import { Page } from '../../ui/page';
+import { Queue } from '../../ui/queue';
+import { DocumentReview } from './document-review';
+
+export function DocumentsPage(): ReactNode {
+  const { t } = useTranslation(['documents', 'common']);
+  const [status, setStatus] = useAddressChoice('status', DOCUMENT_STATUSES);
+  const pages = usePages('listDocumentsToReview', { status });
+  return (
+    <Page
+      title={t('common:sections.documents')}
+      lead={t('lead')}
+      actions={
+        <Choice
+          label={t('common:show')}
+          options={DOCUMENT_STATUSES}
+          labelOf={(option) => t(`tabs.${option}`)}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+    >
+      <Queue
+        pages={pages}
+        empty={t(`empty.${status}`)}
+        summarise={({ owner, kind, createdAt }) => ({
+          title: nameOfPerson(owner),
+          caption: `${t(`kinds.${kind}`)} · ${formatAge(createdAt)}`,
+        })}
+      >
+        {(document) => <DocumentReview document={document} />}
+      </Queue>
+    </Page>
+  );
+}

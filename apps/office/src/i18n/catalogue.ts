@@ -1,0 +1,5 @@
+/** The words of one page in both languages. A key that only one of them has fails to compile. */
+export const catalogue = <Words>(words: {
+  en: Words;
+  fr: NoInfer<Words>;
+}): { en: Words; fr: Words } => words;

@@ -1,0 +1,138 @@
+import type { Endpoint } from '@carpool/contract/endpoint';
+import type { endpoints } from '@carpool/contract/endpoints';
+import { catalogue } from '../catalogue';
+
+type Endpoints = typeof endpoints;
+
+/** Every endpoint that the server records. A new one fails to compile until it has words here. */
+type AdminWrite = {
+  [Name in keyof Endpoints]: Endpoints[Name] extends {
+    access: 'admin';
+    method: Exclude<Endpoint['method'], 'GET'>;
+  }
+    ? Name
+    : never;
+}[keyof Endpoints];
+
+export const audit = catalogue({
+  en: {
+    lead: 'Every change made by an administrator. Nobody can edit it.',
+    recent: 'Latest actions',
+    history: 'History',
+    seeAll: 'See all',
+    empty: 'No action has been recorded here.',
+    allActions: 'All actions',
+    when: 'When',
+    who: 'Who',
+    what: 'Action',
+    noAuthor: 'Command line or deleted account',
+    unconfirmed: 'Outcome unknown',
+    actions: {
+      createPlace: 'Added a place',
+      updatePlace: 'Edited a place',
+      closePlace: 'Closed a place',
+      reopenPlace: 'Reopened a place',
+      mergePlaces: 'Merged two places',
+      addPlacePhoto: 'Added a photo',
+      removePlacePhoto: 'Removed a photo',
+      linkManager: 'Linked a manager',
+      unlinkManager: 'Unlinked a manager',
+      reviewClaim: 'Answered a manager request',
+      createZone: 'Drew a speed zone',
+      updateZone: 'Edited a speed zone',
+      deleteZone: 'Deleted a speed zone',
+      reviewDocument: 'Reviewed a document',
+      resolveReport: 'Closed a report',
+      readMessage: 'Read a message',
+      handleMessage: 'Handled a message',
+      reopenMessage: 'Put a message back in the queue',
+      suspendUser: 'Suspended an account',
+      restoreUser: 'Restored an account',
+      unlockUser: 'Unlocked a sign-in',
+      previewImport: 'Previewed an import',
+      importFile: 'Imported a file',
+    } satisfies Record<AdminWrite, string>,
+    fields: {
+      status: 'Decision:',
+      reason: 'Reason:',
+      note: 'Note:',
+      name: 'Name:',
+      category: 'Category:',
+      brand: 'Brand:',
+      address: 'Address:',
+      phone: 'Phone:',
+      lat: 'Latitude:',
+      lng: 'Longitude:',
+      limitKmh: 'Limit:',
+      file: 'File:',
+      kind: 'Content:',
+    },
+    values: {
+      approved: 'approved',
+      rejected: 'rejected',
+      revoked: 'revoked',
+      places: 'places',
+      zones: 'speed zones',
+    },
+  },
+  fr: {
+    lead: 'Tout ce que les administrateurs ont changé. Personne ne peut le modifier.',
+    recent: 'Dernières actions',
+    history: 'Historique',
+    seeAll: 'Tout voir',
+    empty: 'Aucune action enregistrée ici.',
+    allActions: 'Toutes les actions',
+    when: 'Quand',
+    who: 'Qui',
+    what: 'Action',
+    noAuthor: 'Ligne de commande ou compte supprimé',
+    unconfirmed: 'Résultat inconnu',
+    actions: {
+      createPlace: 'Lieu ajouté',
+      updatePlace: 'Lieu modifié',
+      closePlace: 'Lieu fermé',
+      reopenPlace: 'Lieu rouvert',
+      mergePlaces: 'Lieux fusionnés',
+      addPlacePhoto: 'Photo ajoutée',
+      removePlacePhoto: 'Photo retirée',
+      linkManager: 'Gérant rattaché',
+      unlinkManager: 'Gérant détaché',
+      reviewClaim: 'Demande de gérant examinée',
+      createZone: 'Zone tracée',
+      updateZone: 'Zone modifiée',
+      deleteZone: 'Zone supprimée',
+      reviewDocument: 'Document examiné',
+      resolveReport: 'Signalement classé',
+      readMessage: 'Message lu',
+      handleMessage: 'Message traité',
+      reopenMessage: 'Message remis à traiter',
+      suspendUser: 'Compte suspendu',
+      restoreUser: 'Compte rétabli',
+      unlockUser: 'Connexion débloquée',
+      previewImport: 'Aperçu d’un import',
+      importFile: 'Fichier importé',
+    },
+    fields: {
+      status: 'Décision :',
+      reason: 'Motif :',
+      note: 'Note :',
+      name: 'Nom :',
+      category: 'Catégorie :',
+      brand: 'Enseigne :',
+      address: 'Adresse :',
+      phone: 'Téléphone :',
+      lat: 'Latitude :',
+      lng: 'Longitude :',
+      limitKmh: 'Limite :',
+      file: 'Fichier :',
+      kind: 'Contenu :',
+    },
+    values: {
+      approved: 'accord',
+      rejected: 'refus',
+      revoked: 'révocation',
+      places: 'lieux',
+      zones: 'zones de vitesse',
+    },
+  },
+});

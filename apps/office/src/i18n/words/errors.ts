@@ -1,0 +1,73 @@
+import type { ErrorCode } from '@carpool/contract/errors';
+import { catalogue } from '../catalogue';
+
+const en = {
+  offline: 'No connection, try again',
+  unknown: 'Something went wrong. Try again in a moment.',
+  wait_one: 'Wait a minute.',
+  wait_other: 'Wait {{count}} minutes.',
+  codes: {
+    invalid_input: 'A value was not accepted. Check what you typed.',
+    unauthenticated: 'Your session has ended. Sign in again.',
+    forbidden: 'Only an administrator may do this.',
+    not_found: 'This no longer exists.',
+    too_large: 'The file is too large.',
+    outside_countries: 'This position is outside Benin and Togo. The latitude comes first.',
+    invalid_image: 'The file is not a JPEG, PNG or WebP image.',
+    too_many_pixels: 'The image has too many pixels. Make it smaller first.',
+    rate_limited: 'Too many requests.',
+    unavailable: 'The server is not answering. Try again in a moment.',
+    storage_full: 'The server’s disk is full. Tell whoever looks after it.',
+    wrong_code: 'That code is wrong.',
+    code_expired: 'That code has expired. Ask for a new one.',
+    account_suspended: 'This account is suspended.',
+    not_on_whatsapp: 'This number cannot receive WhatsApp messages.',
+    too_many_attempts: 'Too many wrong codes. Ask for a new one later.',
+    resend_too_soon: 'A code has just been sent.',
+    code_not_sent: 'Could not send code, try again',
+    document_changed: 'Someone has just reviewed or replaced this document.',
+    claim_already_reviewed: 'Someone has already answered this request.',
+    place_closed: 'This place is closed. Reopen it first.',
+    too_many_photos: 'This place has all the photos it can hold. Remove one first.',
+    import_refused: 'Nothing was imported. Choose the file again to see its problems.',
+    own_account: 'You cannot suspend your own account.',
+  } satisfies Partial<Record<ErrorCode, string>>,
+};
+
+export const errors = catalogue({
+  en,
+  fr: {
+    offline: 'Pas de connexion, réessayez',
+    unknown: 'Une erreur s’est produite. Réessayez dans un instant.',
+    wait_one: 'Patientez une minute.',
+    wait_other: 'Patientez {{count}} minutes.',
+    codes: {
+      invalid_input: 'Une valeur a été refusée. Vérifiez votre saisie.',
+      unauthenticated: 'Votre session est terminée. Reconnectez-vous.',
+      forbidden: 'Seul un administrateur peut faire cela.',
+      not_found: 'Cet élément n’existe plus.',
+      too_large: 'Le fichier est trop lourd.',
+      outside_countries:
+        'Cette position est hors du Bénin et du Togo. La latitude vient en premier.',
+      invalid_image: 'Ce fichier n’est pas une image JPEG, PNG ou WebP.',
+      too_many_pixels: 'L’image a trop de pixels. Réduisez-la d’abord.',
+      rate_limited: 'Trop de demandes.',
+      unavailable: 'Le serveur ne répond pas. Réessayez dans un instant.',
+      storage_full: 'Le disque du serveur est plein. Prévenez la personne qui s’en occupe.',
+      wrong_code: 'Ce code est incorrect.',
+      code_expired: 'Ce code a expiré. Demandez-en un autre.',
+      account_suspended: 'Ce compte est suspendu.',
+      not_on_whatsapp: 'Ce numéro ne peut pas recevoir de messages WhatsApp.',
+      too_many_attempts: 'Trop de codes incorrects. Demandez-en un autre plus tard.',
+      resend_too_soon: 'Un code vient d’être envoyé.',
+      code_not_sent: 'Impossible d’envoyer le code, réessayez',
+      document_changed: 'Ce document vient d’être examiné ou remplacé.',
+      claim_already_reviewed: 'Quelqu’un a déjà répondu à cette demande.',
+      place_closed: 'Ce lieu est fermé. Rouvrez-le d’abord.',
+      too_many_photos: 'Ce lieu a le maximum de photos. Retirez-en une d’abord.',
+      import_refused:
+        'Rien n’a été importé. Choisissez à nouveau le fichier pour voir ses erreurs.',
+      own_account: 'Vous ne pouvez pas suspendre votre propre compte.',
+    },
+  },
+});
