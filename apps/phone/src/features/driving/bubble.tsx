@@ -2,10 +2,9 @@ import { inUnit } from '@carpool/rules/speed';
 import { limitOf } from '@carpool/rules/speed-limit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { Board } from '../../ui/board';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { shape, space, useTheme } from '../../ui/theme';
 import { LimitSign } from './limit-sign';
 import { stopDriving } from './session';
 import { useDrivingSettings } from './settings';
@@ -13,17 +12,14 @@ import { useSpeedometer } from './speedometer';
 import { useT } from './words';
 
 /** An instrument keeps its size whatever the phone's text size, so as not to hide the road. */
-export const BUBBLE_SIZE = { width: 188, height: 76 };
+export const BUBBLE_SIZE = { width: 148, height: 112 };
 
-const PAINTS = { normal: 'board', amber: 'sun', red: 'alarm' } as const;
-
-function Caption({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="label" allowFontScaling={false} numberOfLines={1} style={styles.caption}>
-      {children}
-    </Text>
-  );
-}
+/** Dark when all is well, which sets it apart from the boards that it floats over. */
+const PAINTS = {
+  normal: { fill: 'onPaint', ink: 'chalk' },
+  amber: { fill: 'sun', ink: 'onPaint' },
+  red: { fill: 'alarm', ink: 'onAlarm' },
+} as const;
 
 /** For a screen reader, which cannot drag. */
 function moveByAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -32,6 +28,7 @@ function moveByAction({ nativeEvent }: AccessibilityActionEvent): void {
 
 export function Bubble(): ReactNode {
   const t = useT();
+  const { colors } = useTheme();
   const settings = useDrivingSettings();
   const speedKmh = useSpeedometer(({ speed }) => speed.latest?.speedKmh);
   const level = useSpeedometer(({ speed }) => speed.level);
@@ -43,15 +40,20 @@ export function Bubble(): ReactNode {
   const speed = speedKmh === undefined ? null : inUnit(speedKmh, settings.unit);
   const limit = inUnit(limitKmh, settings.unit);
   const warning = level !== 'normal' && t(level);
-  const doubt = (source === 'estimated' || source === 'default') && t(source);
+  const doubt = source === 'estimated' || source === 'default' ? t(source) : undefined;
   const spoken = [
     warning,
     speed === null ? t('noSpeed') : t('speed', { speed, unit }),
     t('limit', { limit, unit }),
     doubt,
   ];
+  const { fill, ink } = PAINTS[level];
   return (
-    <Board flush paint={PAINTS[level]} role="group" aria-label={t('bubble')} style={styles.bubble}>
+    <View
+      role="group"
+      aria-label={t('bubble')}
+      style={[styles.bubble, { backgroundColor: colors[fill], borderColor: colors[ink] }]}
+    >
       <View
         accessible
         role="img"
@@ -66,30 +68,47 @@ export function Bubble(): ReactNode {
         <View style={styles.speed}>
           <Text
             variant="display"
-            color={speed === null ? 'textMuted' : 'text'}
+            color={ink}
             allowFontScaling={false}
-            style={styles.digits}
+            style={[styles.digits, (speed ?? 0) > 99 && styles.threeDigits]}
           >
             {speed ?? '--'}
           </Text>
-          <Caption>{warning || unit}</Caption>
+          <Text variant="label" color={ink} allowFontScaling={false}>
+            {unit}
+          </Text>
         </View>
-        <View style={styles.limit}>
-          <LimitSign limit={limit} />
-          {doubt && <Caption>{doubt}</Caption>}
-        </View>
+        <LimitSign limit={limit} plate={doubt} />
+        {warning && (
+          <Text variant="title" color={ink} allowFontScaling={false} style={styles.warning}>
+            {warning}
+          </Text>
+        )}
       </View>
-      <IconButton icon="close" label={t('stop')} onPress={stopDriving} style={styles.close} />
-    </Board>
+      <IconButton
+        icon="close"
+        color={ink}
+        label={t('stop')}
+        onPress={stopDriving}
+        style={styles.close}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  dials: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  bubble: { flex: 1, borderWidth: shape.outline, borderRadius: space.lg },
+  dials: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', padding: space.xs },
   speed: { flex: 1, alignItems: 'center' },
-  digits: { fontSize: 34, lineHeight: 48 },
-  limit: { width: 62, alignItems: 'center' },
-  caption: { fontSize: 11.5, lineHeight: 16 },
-  close: { marginLeft: -space.xs },
+  digits: { fontSize: 44, lineHeight: 52 },
+  threeDigits: { fontSize: 34 },
+  warning: {
+    position: 'absolute',
+    left: 0,
+    right: 44,
+    bottom: 9,
+    fontSize: 15,
+    textAlign: 'center',
+  },
+  close: { position: 'absolute', right: 0, bottom: -shape.outline },
 });

@@ -18,7 +18,8 @@ export const useDrivingSettings = createSettings<DrivingSettings>({
     vehicle: 'car',
     unit: 'kmh',
     sound: true,
-    bubbleX: 0,
-    bubbleY: 0.72,
+    // Over a picture on Home, and over the map on the screens that have one.
+    bubbleX: 1,
+    bubbleY: 0.35,
   },
 });

@@ -1,6 +1,6 @@
 import { toPoint } from '@carpool/rules/geo';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRoute } from '../../api/route-provider';
 import { useServiceInfo } from '../../api/service-info';
 import { MapView } from '../../platform/map/map-view';
@@ -10,9 +10,9 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
-import { Stack } from '../../ui/stack';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { startSimulatedDrive, stopDriving } from './session';
 import { SimulatedSpeed } from './simulated-speed';
 import { useT } from './simulation-words';
@@ -68,7 +68,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'SimulatedDrive'>):
       }
     >
       <Text>{t('intro')}</Text>
-      <Stack row wrap gap="none" role="radiogroup" aria-label={t('route')} style={styles.drives}>
+      <View role="radiogroup" aria-label={t('route')} style={styles.drives}>
         {DRIVES.map((choice) => (
           <Chip
             key={choice[0]}
@@ -78,7 +78,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'SimulatedDrive'>):
             onPress={() => setDrive(choice)}
           />
         ))}
-      </Stack>
+      </View>
       {route?.kind === 'straight' && <Banner text={t('noRoads')} />}
       <Board flush style={styles.map}>
         <MapView
@@ -94,7 +94,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'SimulatedDrive'>):
 }
 
 const styles = StyleSheet.create({
-  drives: { columnGap: 8 },
+  drives: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   map: { flex: 1, minHeight: 160 },
   fill: { flex: 1 },
 });

@@ -61,7 +61,10 @@ export function createJourney(destination: Point): Journey {
     // An old road is a better guide than a straight line.
     const worse = plan?.route.kind === 'road' && route.kind === 'straight';
     if (worse || progress.status === 'arrived') return;
-    store.setState({ plan: planGuidance(route), progress: { ...SETTING_OFF, course: progress.course } });
+    store.setState({
+      plan: planGuidance(route),
+      progress: { ...SETTING_OFF, course: progress.course },
+    });
     if (!following) return;
     if (useDrivingMode.getState() === 'simulated') startSimulatedDrive(route.geometry);
     if (reading) advance(reading);
@@ -103,6 +106,12 @@ export function createJourney(destination: Point): Journey {
 
   function follow(): () => void {
     following = true;
+    // After a pause the vehicle may be anywhere: its first reading rejoins the route or replaces it.
+    store.setState(({ plan, progress }) => ({
+      reading: null,
+      progress:
+        plan && progress.status !== 'arrived' ? { ...progress, status: 'off_course' } : progress,
+    }));
     const stopWatching = watchReadings((reading) => {
       advance(reading);
       routeIfNeeded();
