@@ -76,7 +76,7 @@ test('check 4: at 70 in a 50 the bubble turns red and alerts once', async ({ dev
     await car.stop();
     await readyForOffline(page);
     await page.context().setOffline(true);
-    await page.reload();
+    await page.goto('/app/');
     await car.start();
     for (const fix of passage) {
       await car.drive([fix]);

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 import permissionsFr from './locales/fr.json';
 
@@ -137,4 +138,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** The task manager declares a background mode that only its fetch tasks need, and we have none. */
+const withoutBackgroundFetch: ConfigPlugin = (base) =>
+  withInfoPlist(base, (native) => {
+    const modes = native.modResults.UIBackgroundModes as string[];
+    native.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return native;
+  });
+
+export default withoutBackgroundFetch(config);

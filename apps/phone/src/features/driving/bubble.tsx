@@ -65,7 +65,7 @@ export function Bubble(): ReactNode {
         onAccessibilityAction={moveByAction}
         style={styles.dials}
       >
-        <View style={styles.speed}>
+        <View style={[styles.speed, !warning && styles.centred]}>
           <Text
             variant="display"
             color={ink}
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   bubble: { flex: 1, borderWidth: shape.outline, borderRadius: space.lg },
   dials: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', padding: space.xs },
   speed: { flex: 1, alignItems: 'center' },
+  centred: { alignSelf: 'center' },
   digits: { fontSize: 44, lineHeight: 52 },
   threeDigits: { fontSize: 34 },
   warning: {

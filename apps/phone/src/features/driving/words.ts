@@ -4,7 +4,7 @@ export const { t, useT } = defineCatalogue('driving', {
   en: {
     title: 'Driving mode',
     offHint: 'Warns you when you go too fast',
-    onHint: 'On, also behind your maps app',
+    onHint: 'Watching your speed',
     simulatedHint: 'Simulated drive under way',
     simulate: 'Try a simulated drive',
     noticeTitle: 'Driving mode is on',
@@ -44,7 +44,7 @@ export const { t, useT } = defineCatalogue('driving', {
   fr: {
     title: 'Mode conduite',
     offHint: 'Vous avertit si vous roulez trop vite',
-    onHint: 'Actif, même derrière votre appli de cartes',
+    onHint: 'Votre vitesse est surveillée',
     simulatedHint: 'Trajet simulé en cours',
     simulate: 'Essayer un trajet simulé',
     noticeTitle: 'Mode conduite actif',

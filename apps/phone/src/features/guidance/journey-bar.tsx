@@ -6,9 +6,9 @@ import { Stack } from '../../ui/stack';
 import { makeStyles, shape, space } from '../../ui/theme';
 import { SimulatedSpeed } from '../driving/parts';
 import { startSimulatedDrive, useDrivingMode } from '../driving/queries';
-import type { JourneyState } from './journey';
-import type { Destination } from './journey-view';
+import type { Destination, JourneyState } from './journey';
 import { Remaining } from './remaining';
+import { StationsAhead } from './stations-ahead';
 import { useT } from './words';
 
 interface JourneyBarProps {
@@ -16,8 +16,8 @@ interface JourneyBarProps {
   destination: Destination;
 }
 
-export function JourneyBar({ state }: JourneyBarProps): ReactNode {
-  const { plan, progress, failed } = state;
+export function JourneyBar({ state, destination }: JourneyBarProps): ReactNode {
+  const { reading, plan, progress, failed } = state;
   const t = useT();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -47,6 +47,7 @@ export function JourneyBar({ state }: JourneyBarProps): ReactNode {
           />
         )}
       </Stack>
+      <StationsAhead geometry={plan.route.geometry} position={reading} destination={destination} />
       {simulated && <SimulatedSpeed />}
     </Stack>
   );

@@ -4,7 +4,7 @@ import { straightRoute } from '@carpool/rules/route';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MapView, type Camera, type Pin } from '../../platform/map/map-view';
-import type { JourneyState } from './journey';
+import type { Destination, JourneyState } from './journey';
 import { useT } from './words';
 
 type Vehicle = Point & { heading?: number };
@@ -28,7 +28,7 @@ function cameraFor({ plan, progress }: JourneyState, vehicle: Vehicle): Camera {
 
 interface JourneyMapProps {
   state: JourneyState;
-  destination: Point & { label: string };
+  destination: Destination;
 }
 
 export function JourneyMap({ state, destination }: JourneyMapProps): ReactNode {

@@ -1,5 +1,3 @@
-import type { Point } from '@carpool/rules/geo';
-import type { ServiceType } from '@carpool/rules/place';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -13,17 +11,11 @@ import { Notice } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { startDrivingOrExplain, useDrivingMode } from '../driving/queries';
 import { Instruction } from './instruction';
-import { createJourney, type Journey } from './journey';
+import { createJourney, type Destination, type Journey } from './journey';
 import { JourneyBar } from './journey-bar';
 import { JourneyMap } from './journey-map';
 import { toggleVoice, useVoice } from './voice';
 import { useT } from './words';
-
-export interface Destination extends Point {
-  label: string;
-  placeId?: string;
-  service?: ServiceType;
-}
 
 function Road({ journey, destination }: { journey: Journey; destination: Destination }): ReactNode {
   const state = useStore(journey.store);

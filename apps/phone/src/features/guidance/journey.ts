@@ -2,6 +2,7 @@ import { distanceM, type Point } from '@carpool/rules/geo';
 import { advanceGuidance, SETTING_OFF, type GuidanceState } from '@carpool/rules/guidance';
 import { planGuidance, type GuidancePlan } from '@carpool/rules/guidance-plan';
 import { pointAlong } from '@carpool/rules/line';
+import type { ServiceType } from '@carpool/rules/place';
 import type { Reading } from '@carpool/rules/reading';
 import { straightRoute, type Route } from '@carpool/rules/route';
 import { MINUTE_MS, SECOND_MS } from '@carpool/rules/time';
@@ -20,6 +21,12 @@ const PAUSE_MS = { first: 5 * SECOND_MS, longest: 2 * MINUTE_MS };
 const ACCEPTED_M = 500;
 /** This far from where no road was known, there may be one. */
 const NEW_GROUND_M = 1000;
+
+export interface Destination extends Point {
+  label: string;
+  placeId?: string;
+  service?: ServiceType;
+}
 
 export interface JourneyState {
   reading: Reading | null;
