@@ -9,6 +9,11 @@ const COMMANDS: Record<Mode, string> = { demo: 'carpool demo', production: 'carp
 
 /** Applies, in order, those of the named migrations that the database lacks. */
 export async function applyMigrations(db: Db, names = Object.keys(migrations)): Promise<void> {
+  const wrongEncoding =
+    await sql`select where current_setting('server_encoding') <> 'UTF8'`.execute(db);
+  if (wrongEncoding.rows.length > 0) {
+    throw new OperatorError('The database at DATABASE_URL must be created with the UTF8 encoding.');
+  }
   await sql`create table if not exists migrations (name text primary key)`.execute(db);
   const applied = (await db.selectFrom('migrations').select('name').execute()).map((m) => m.name);
   const unknown = [...applied, ...names].find((name) => !(name in migrations));
