@@ -13,10 +13,9 @@ import { addVehicle, deleteVehicle, listVehicles, updateVehicle } from './vehicl
 
 export function driversFeature(
   platform: Platform,
-  hooks: Partial<TripHooks>,
+  trips: TripHooks,
 ): Feature<typeof driversEndpoints> {
   const { store } = platform;
-  const trips = { vehicleChanging: async () => {}, licenceRevoked: async () => {}, ...hooks };
   return {
     jobs: [retentionJob(platform)],
     addSamples: ({ accounts }) => equipSampleDriver(platform, trips, accounts.driver),
