@@ -1,4 +1,18 @@
-import type { ComponentType } from 'react';
-
-/** Mounted at the root; applies live trip and booking events to the cache. */
-export const CarpoolLive: ComponentType = () => null;
+export { BookingBadge } from './booking-badge';
+export { Contact } from './contact';
+export { DayField } from './day-field';
+export { DayLine } from './day-line';
+export { HourGrid } from './hour-grid';
+export { CarpoolLive } from './live';
+export { Person } from './person';
+export { PlaceField } from './place-field';
+export { PlaceSheet } from './place-sheet';
+export { ReportLink } from './report-link';
+export { RouteMap } from './route-map';
+export { ShareButton } from './share-button';
+export { useTripWords } from './shared-words';
+export { Timeline } from './timeline';
+export { TripBadge } from './trip-badge';
+export { TripOverview } from './trip-overview';
+export { endsOf } from './trip-points';
+export { WhenChips } from './when-chips';

@@ -1,0 +1,38 @@
+import { defineErrorTexts } from '../../i18n/errors';
+
+defineErrorTexts({
+  en: {
+    own_trip: 'You cannot book your own trip',
+    trip_cancelled: 'This trip was cancelled',
+    trip_departed: 'This trip has already left',
+    not_enough_seats: 'There are not enough seats left',
+    already_booked: 'You already have a booking on this trip',
+    booking_closed: 'This booking was already declined or cancelled',
+    not_completed: 'You can rate once the trip is over',
+    already_rated: 'You have already rated this trip',
+    no_show_too_early: 'A no-show can be reported after the departure time',
+    too_many_bookings: 'No more requests can be sent for now',
+    too_many_alerts: 'You have too many alerts. Remove one first.',
+    departure_too_far: 'Choose a day within a year',
+    day_has_passed: 'That time has passed. Choose another.',
+    same_place: 'Choose two different places',
+    off_route: 'This trip does not pass near your pick-up and then your drop-off',
+  },
+  fr: {
+    own_trip: 'Vous ne pouvez pas réserver votre propre trajet',
+    trip_cancelled: 'Ce trajet a été annulé',
+    trip_departed: 'Ce trajet est déjà parti',
+    not_enough_seats: 'Il ne reste pas assez de places',
+    already_booked: 'Vous avez déjà une réservation sur ce trajet',
+    booking_closed: 'Cette réservation a déjà été refusée ou annulée',
+    not_completed: 'Vous pourrez noter une fois le trajet terminé',
+    already_rated: 'Vous avez déjà noté ce trajet',
+    no_show_too_early: 'Une absence se signale après l’heure du départ',
+    too_many_bookings: 'Aucune autre demande n’est possible pour le moment',
+    too_many_alerts: 'Vous avez trop d’alertes. Retirez-en une.',
+    departure_too_far: 'Choisissez un jour dans les douze prochains mois',
+    day_has_passed: 'Cette heure est passée. Choisissez-en une autre.',
+    same_place: 'Choisissez deux lieux différents',
+    off_route: 'Ce trajet ne passe pas par votre lieu de montée puis de descente',
+  },
+});

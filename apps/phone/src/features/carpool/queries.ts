@@ -1,0 +1,55 @@
+import './error-words';
+import type { DriverTrip, Trip } from '@carpool/contract/carpool/schemas';
+import { ApiError } from '@carpool/contract/errors';
+import type { List } from '@carpool/contract/shapes';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from '../../api/client';
+import { keptOffline } from '../../api/kept-offline';
+import { useLiveTopics } from '../../api/live';
+import type { PagedQuery } from '../../ui/paged-list';
+import { byCursor, catchUp, keys, refreshTrip, type When } from './cache';
+
+export { refreshTrip, type When };
+
+export const PAGE_SIZE = 20;
+
+export function useTrip(id: string): UseQueryResult<Trip> {
+  const query = useQuery({
+    queryKey: keys.trip(id),
+    queryFn: ({ signal }) => api.getTrip({ params: { id }, signal }),
+    ...keptOffline,
+  });
+  // One malformed topic, from a link cut short, would make the server refuse all the others.
+  const topics = query.error instanceof ApiError ? [] : [`trip:${id}` as const];
+  useLiveTopics(topics, { onRefetch: () => catchUp(keys.trip(id)) });
+  return query;
+}
+
+export function useMyTrips(when: When): PagedQuery<List<DriverTrip>> {
+  return useInfiniteQuery({
+    queryKey: keys.list('my-trips', when),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.listMyTrips({ query: { when, cursor, limit: PAGE_SIZE }, signal }),
+    ...byCursor,
+    ...keptOffline,
+  });
+}
+
+/** A change to a trip or its bookings. It stays pending until the screen shows the result. */
+export function useTripChange<Input = void, Reply = unknown>(
+  tripId: string,
+  mutationFn: (input: Input) => Promise<Reply>,
+): UseMutationResult<Reply, Error, Input> {
+  return useMutation({
+    mutationFn,
+    onSuccess: () => refreshTrip(tripId),
+    // A refusal usually means that what is on screen is out of date.
+    onError: (error) => void (error instanceof ApiError && refreshTrip(tripId)),
+  });
+}

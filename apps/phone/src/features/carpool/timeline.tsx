@@ -1,0 +1,82 @@
+import type { TimedPoint, TripSummary } from '@carpool/contract/carpool/schemas';
+import { wallClock } from '@carpool/rules/country';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { makeStyles, shape, space } from '../../ui/theme';
+import { crossesBorder } from './trip-points';
+
+export type Moment = Pick<TimedPoint, 'label' | 'at' | 'country'> & { note?: string };
+
+const TIME_WIDTH = 66;
+
+const dateOf = ({ at, country }: Moment): string => wallClock(Date.parse(at), country).date;
+
+/** Places in the order that they are reached, each at its own country's time. */
+export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[] }): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  const width = TIME_WIDTH * Math.min(1.3, useWindowDimensions().fontScale);
+  const zoned = crossesBorder(trip);
+  return (
+    <View>
+      {points.map((point, index) => {
+        const { label, at, country, note } = point;
+        const last = index === points.length - 1;
+        const newDay = dateOf(point) !== dateOf(points[index - 1] ?? point);
+        const notes = [newDay && format.date(dateOf(point)), zoned && format.zone(country), note];
+        return (
+          <Stack key={index} row gap="sm" align="stretch">
+            <Text
+              variant={index === 0 ? 'figure' : 'title'}
+              color={index === 0 ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.time, { minWidth: width }]}
+            >
+              {/* Only the departure is a promise; every later time is an estimate. */}
+              {index > 0 && '~'}
+              {format.time(at, country)}
+            </Text>
+            <View style={styles.rail}>
+              {!last && <View style={styles.line} />}
+              <View style={[styles.stop, index === 0 && styles.start, last && styles.end]} />
+            </View>
+            <Stack grow gap="none" style={!last && styles.spaced}>
+              <Text variant="title">{label}</Text>
+              {notes.some(Boolean) && (
+                <Text variant="caption" color="textMuted">
+                  {notes.filter(Boolean).join(' · ')}
+                </Text>
+              )}
+            </Stack>
+          </Stack>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  time: { lineHeight: 24, textAlign: 'right' },
+  rail: { width: 14, alignItems: 'center', paddingTop: 5 },
+  line: {
+    position: 'absolute',
+    top: 12,
+    bottom: -12,
+    width: shape.outline,
+    backgroundColor: colors.outline,
+  },
+  stop: {
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: shape.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.board,
+  },
+  start: { backgroundColor: colors.lagoon },
+  end: { backgroundColor: colors.coral, borderRadius: shape.plateCorner },
+  spaced: { paddingBottom: space.sm },
+}));

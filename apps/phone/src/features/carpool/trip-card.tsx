@@ -1,0 +1,69 @@
+import type { FoundTrip } from '@carpool/contract/carpool/schemas';
+import type { NamedPoint } from '@carpool/rules/carpool/trip';
+import { wallClock } from '@carpool/rules/country';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../i18n/format';
+import { Badge } from '../../ui/badge';
+import { PressableBoard } from '../../ui/board';
+import { Rule, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { Person } from './person';
+import { WORTH_TELLING_M } from './ride';
+import type { Search } from './search-params';
+import { useTripWords } from './shared-words';
+import { Timeline, type Moment } from './timeline';
+import { useT } from './words';
+
+interface TripCardProps {
+  trip: FoundTrip;
+  search: Search;
+  onPress: () => void;
+}
+
+export function TripCard({ trip, search, onPress }: TripCardProps): ReactNode {
+  const t = useT();
+  const shared = useTripWords();
+  const format = useFormat();
+
+  function momentOf(meeting: FoundTrip['pickup'], wanted: NamedPoint): Moment {
+    const distance = format.distance(meeting.gapM);
+    const gap = meeting.label
+      ? t('gap', { distance, place: wanted.label })
+      : t('passesBy', { distance });
+    const note = meeting.gapM >= WORTH_TELLING_M ? gap : undefined;
+    return { ...meeting, label: meeting.label ?? wanted.label, note };
+  }
+
+  const { pickup, dropoff } = trip;
+  const partOfTheWay = pickup.label !== trip.fromLabel || dropoff.label !== trip.toLabel;
+  // A window that crosses midnight also finds the next day's trips.
+  const { date } = wallClock(Date.parse(pickup.at), pickup.country);
+  return (
+    <PressableBoard label={null} onPress={onPress}>
+      {date !== search.date && <Badge tone="notice" icon="calendar" label={format.date(date)} />}
+      <Timeline
+        trip={trip}
+        points={[momentOf(pickup, search.from), momentOf(dropoff, search.to)]}
+      />
+      {partOfTheWay && (
+        <Text variant="caption" color="textMuted">
+          {t('via', { from: trip.fromLabel, to: trip.toLabel })}
+        </Text>
+      )}
+      {trip.sample && <Badge tone="notice" label={shared('sample')} />}
+      <Rule />
+      <Person
+        name={trip.driver.firstName}
+        rating={trip.driver}
+        after={
+          <Stack gap="none" align="flex-end">
+            <Text variant="figure">{format.money(trip.priceXof)}</Text>
+            <Text variant="caption" color="textMuted">
+              {shared('seatsLeft', { count: trip.seatsLeft })}
+            </Text>
+          </Stack>
+        }
+      />
+    </PressableBoard>
+  );
+}

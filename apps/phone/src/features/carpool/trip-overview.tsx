@@ -1,0 +1,56 @@
+import type { Trip } from '@carpool/contract/carpool/schemas';
+import { isActive } from '@carpool/rules/carpool/booking';
+import { decodePolyline } from '@carpool/rules/polyline';
+import { useMemo, type ReactNode } from 'react';
+import { useFormat } from '../../i18n/format';
+import { Badge } from '../../ui/badge';
+import { Board } from '../../ui/board';
+import { Rule, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { DayLine } from './day-line';
+import { Fact } from './fact';
+import { RouteMap } from './route-map';
+import { useTripWords } from './shared-words';
+import { Timeline } from './timeline';
+import { TripBadge } from './trip-badge';
+import { endsOf, timedPointsOf } from './trip-points';
+
+/** A trip as its driver offers it. `children` go between its facts and its map. */
+export function TripOverview({ trip, children }: { trip: Trip; children?: ReactNode }): ReactNode {
+  const t = useTripWords();
+  const format = useFormat();
+  const { polyline, routeKind: kind, distanceKm, durationMin, vehicle } = trip;
+  const route = useMemo(
+    () => ({
+      kind,
+      geometry: decodePolyline(polyline),
+      distanceM: distanceKm * 1000,
+      durationS: durationMin * 60,
+    }),
+    [polyline, kind, distanceKm, durationMin],
+  );
+  const points = timedPointsOf(trip);
+  const pickups = [trip.myBooking, ...trip.requests].flatMap((booking) =>
+    booking?.pickup && isActive(booking.status) ? [booking.pickup] : [],
+  );
+  return (
+    <>
+      <Board>
+        <DayLine start={endsOf(trip)[0]} badge={<TripBadge trip={trip} />} />
+        <Timeline trip={trip} points={points} />
+        <Rule />
+        {!!trip.meetingPoint && (
+          <Fact icon="pin" label={t('meetingPoint')} text={trip.meetingPoint} />
+        )}
+        <Fact icon="car" text={`${vehicle.make} ${vehicle.model} · ${vehicle.colour}`} />
+        <Stack row wrap gap="sm">
+          <Text variant="figure">{format.money(trip.priceXof)}</Text>
+          <Text color="textMuted">{t('perSeat')}</Text>
+          {trip.sample && <Badge tone="notice" label={t('sample')} />}
+        </Stack>
+      </Board>
+      {children}
+      <RouteMap route={route} points={points} pickups={pickups} />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import type { Trip, TripSummary } from '@carpool/contract/carpool/schemas';
+import type { Vehicle } from '@carpool/contract/drivers/schemas';
+import { itineraryOf } from '@carpool/rules/carpool/planning';
+import { seatsTaken, termsChange } from '@carpool/rules/carpool/trip';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { api } from '../../api/client';
+import { useIntentKey } from '../../api/intent-key';
+import { useRoute } from '../../api/route-provider';
+import { useCommon } from '../../i18n/words';
+import { Banner } from '../../ui/banner';
+import { confirm } from '../../ui/confirm';
+import { FormField, useSchemaForm } from '../../ui/form';
+import { FormScreen } from '../../ui/form-screen';
+import { useNavigation } from '../../ui/navigation';
+import { toast } from '../../ui/toast';
+import { refreshTrip } from '../carpool/queries';
+import { offerPush } from '../notifications/queries';
+import { DepartureFields } from './departure-fields';
+import { useDriverTripWords } from './driver-trip-words';
+import { OfferFields } from './offer-fields';
+import { RouteFields } from './route-fields';
+import {
+  departuresOf,
+  startingDraft,
+  toTripInput,
+  tripDraft,
+  type Source,
+  type TripDraft,
+} from './trip-draft';
+
+function useSaveTrips(
+  edited: Trip | undefined,
+): UseMutationResult<TripSummary[], Error, TripDraft> {
+  const keyFor = useIntentKey();
+  return useMutation({
+    async mutationFn(draft: TripDraft) {
+      const body = toTripInput(draft, edited);
+      if (edited) return [await api.updateTrip({ params: { id: edited.id }, body })];
+      const headers = keyFor(draft);
+      if (!draft.repeat) return [await api.createTrip({ headers, body })];
+      const series = { ...body, departAts: departuresOf(draft) };
+      return (await api.createTripSeries({ headers, body: series })).items;
+    },
+    onSuccess: (trips) => Promise.all(trips.map(({ id }) => refreshTrip(id))),
+  });
+}
+
+export function TripForm({
+  vehicles,
+  source,
+}: {
+  vehicles: Vehicle[];
+  source?: Source;
+}): ReactNode {
+  const t = useDriverTripWords();
+  const common = useCommon();
+  const navigation = useNavigation();
+  const [defaults] = useState(() => startingDraft(vehicles, Date.now(), source));
+  const form = useSchemaForm(tripDraft, defaults);
+  const { control, formState } = form;
+  const draft = useWatch({ control }) as Partial<TripDraft>;
+  const { from, to, stops = [] } = draft;
+  const { route } = useRoute(from && to ? [from, ...stops, to] : null);
+
+  const edited = source?.purpose === 'edit' ? source.trip : undefined;
+  const taken = edited ? seatsTaken(edited) : 0;
+  const save = useSaveTrips(edited);
+  const count = departuresOf(draft).length;
+  const publishLabel = count > 1 ? t('publishMany', { count }) : t('publish');
+
+  async function submit(valid: TripDraft): Promise<void> {
+    const waiting = edited?.requests.filter(({ status }) => status === 'pending').length;
+    if (
+      edited &&
+      waiting &&
+      termsChange({ ...edited, ...itineraryOf(edited) }, toTripInput(valid, edited))
+    ) {
+      const body = t('changeBody', { count: waiting });
+      if (!(await confirm({ title: t('changeTitle'), body, confirmLabel: t('edit') }))) return;
+    }
+    save.mutate(valid);
+  }
+
+  function leave([first, ...others]: TripSummary[]): void {
+    toast.done(edited ? t('saved') : t('published', { count: others.length + 1 }));
+    if (edited) return navigation.goBack();
+    offerPush();
+    if (first && others.length === 0) navigation.replace('DriverTrip', { id: first.id });
+    else navigation.popTo('IDrive', { tab: 'trips' });
+  }
+
+  return (
+    <FormScreen
+      title={t(source?.purpose ?? 'newTrip')}
+      submitLabel={edited ? common('save') : publishLabel}
+      saving={save}
+      dirty={formState.isDirty}
+      problem={Object.keys(formState.errors).length > 0 ? t('checkFields') : undefined}
+      onSubmit={form.handleSubmit(submit)}
+      onSaved={leave}
+    >
+      {taken > 0 && <Banner icon="lock" text={t('locked')} />}
+      <RouteFields form={form} route={route} locked={taken > 0} />
+      <DepartureFields form={form} locked={taken > 0} canRepeat={!edited} />
+      <OfferFields form={form} vehicles={vehicles} distanceM={route?.distanceM} taken={taken} />
+      <FormField
+        multiline
+        control={control}
+        name="meetingPoint"
+        label={t('meetingPoint')}
+        placeholder={t('meetingExample')}
+        hint={t('meetingHint')}
+      />
+    </FormScreen>
+  );
+}
