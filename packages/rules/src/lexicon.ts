@@ -8,7 +8,7 @@ export class Lexicon {
   private readonly offsets: Uint32Array;
   private readonly entries: Uint32Array;
 
-  constructor(termsOfEntries: readonly (readonly string[])[]) {
+  constructor(private readonly termsOfEntries: readonly (readonly string[])[]) {
     const byTerm = new Map<string, number[]>();
     let count = 0;
     termsOfEntries.forEach((terms, entry) => {
@@ -39,14 +39,17 @@ export class Lexicon {
     return this.entriesOf(first, this.firstFrom(prefix + AFTER_EVERY_LETTER, first));
   }
 
-  /** Like `startingWith`, allowing a long word one wrong, extra, missing or swapped letter. */
-  startingNearly(typed: string): Uint32Array[] {
-    if (typed.length < SHORTEST_WORD_WITH_A_SLIP) return [this.startingWith(typed)];
-    const found: Uint32Array[] = [];
+  startsAny(entry: number, prefixes: readonly string[]): boolean {
+    const terms = this.termsOfEntries[entry] ?? [];
+    return prefixes.some((prefix) => terms.some((term) => term.startsWith(prefix)));
+  }
+
+  /** The starts of terms that a long word could be, with one wrong, extra, missing or swapped letter. */
+  corrections(typed: string): string[] {
+    if (typed.length < SHORTEST_WORD_WITH_A_SLIP) return [typed];
+    const found = new Set<string>();
     const attempt = (prefix: string, from: number): void => {
-      if (this.terms[this.firstFrom(prefix, from)]?.startsWith(prefix)) {
-        found.push(this.startingWith(prefix));
-      }
+      if (this.terms[this.firstFrom(prefix, from)]?.startsWith(prefix)) found.add(prefix);
     };
     for (let i = 0; i < typed.length; i++) {
       const head = typed.slice(0, i);
@@ -64,7 +67,7 @@ export class Lexicon {
         t = this.firstFrom(stem + AFTER_EVERY_LETTER, t);
       }
     }
-    return found;
+    return [...found];
   }
 
   private entriesOf(firstTerm: number, endTerm: number): Uint32Array {

@@ -23,12 +23,14 @@ export interface NameHit {
 }
 
 /** Ranks start at these values; the standing is added. */
-const MATCH = { exact: 0, start: 3, words: 5, slip: 7 } as const;
-const MAX_TOKENS = 8;
+const MATCH = { exact: 0, start: 3, words: 5, slip: 8 } as const;
+const MAX_TOKENS = 16;
 
-type Lookup = (lexicon: Lexicon, token: string) => Uint32Array[];
-const byStart: Lookup = (lexicon, token) => [lexicon.startingWith(token)];
-const bySlip: Lookup = (lexicon, token) => lexicon.startingNearly(token);
+type Spellings = (lexicon: Lexicon, token: string) => string[];
+const asTyped: Spellings = (_lexicon, token) => [token];
+const corrected: Spellings = (lexicon, token) => lexicon.corrections(token);
+
+const sizeOf = (runs: Uint32Array[]): number => runs.reduce((sum, run) => sum + run.length, 0);
 
 /**
  * Finds entries by name, whatever the accents, case and punctuation: by the whole name, its start,
@@ -63,19 +65,18 @@ export class NameIndex {
     const hits: NameHit[] = [];
     const taken = new Uint8Array(this.entries.length);
     for (const [match, runs] of this.matches(query)) {
-      // Only an exact name tells a village from a shop; while typing, the nearer one is wanted.
-      const lowest = match === MATCH.exact ? STANDING.spot : STANDING.locality;
+      // After a few letters, the station down the road is likelier than a distant village.
+      const lowest = match === MATCH.start ? STANDING.locality : STANDING.spot;
       this.collect(runs, taken, near, limit, hits, match, lowest);
       if (hits.length === limit) break;
     }
     return hits;
   }
 
-  /** Every match, unordered. Slips count only when nothing matches as typed. */
+  /** Every match, unordered. */
   all(query: string): number[] {
     const found = new Set<number>();
-    for (const [match, runs] of this.matches(query)) {
-      if (match === MATCH.slip && found.size > 0) break;
+    for (const [, runs] of this.matches(query)) {
       for (const run of runs) for (const entry of run) found.add(entry);
     }
     return [...found];
@@ -83,39 +84,41 @@ export class NameIndex {
 
   /** Each quality of match, best first. The costlier ones are worked out only if asked for. */
   private *matches(query: string): Generator<[match: number, runs: Uint32Array[]]> {
-    const tokens = queryTokens(query);
+    const tokens = queryTokens(query).slice(0, MAX_TOKENS);
     const key = tokens.join('');
     if (key === '') return;
     yield [MATCH.exact, [this.wholeNames.equalTo(key)]];
     yield [MATCH.start, [this.wholeNames.startingWith(key)]];
-    const several = tokens.length > 1 ? tokens.slice(0, MAX_TOKENS) : null;
-    const inAnyOrder = several ? [this.withEvery(several, byStart)] : [];
-    yield [MATCH.words, [this.words.startingWith(key), ...inAnyOrder]];
-    yield [MATCH.slip, several ? [this.withEvery(several, bySlip)] : bySlip(this.words, key)];
+    const byWords = [this.words.startingWith(key)];
+    if (tokens.length > 1) byWords.push(...this.withEvery(tokens, asTyped));
+    yield [MATCH.words, byWords];
+    // What matches as typed is no slip, and its near misses would only be noise.
+    if (sizeOf(byWords) === 0) yield [MATCH.slip, this.withEvery(tokens, corrected)];
   }
 
   /** Entries that have every token, at least one of them in their name. */
-  private withEvery(tokens: string[], lookup: Lookup): Uint32Array {
-    const matched = new Uint8Array(this.entries.length);
-    const inName = new Uint8Array(this.entries.length);
-    const complete: number[] = [];
-    const last = tokens.length - 1;
-    tokens.forEach((token, t) => {
-      const mark = (runs: Uint32Array[], named: boolean): void => {
-        for (const run of runs) {
-          for (let i = 0, end = run.length; i < end; i++) {
-            const entry = run[i] as number;
-            if (matched[entry] !== t) continue;
-            matched[entry] = t + 1;
-            if (named) inName[entry] = 1;
-            if (t === last && inName[entry] === 1) complete.push(entry);
-          }
-        }
-      };
-      mark(lookup(this.words, token), true);
-      mark(lookup(this.surroundings, token), false);
+  private withEvery(tokens: string[], spellings: Spellings): Uint32Array[] {
+    const { words, surroundings } = this;
+    const wanted = tokens.map((token) => {
+      const named = spellings(words, token);
+      const around = tokens.length > 1 ? spellings(surroundings, token) : [];
+      const runs = [
+        ...named.map((prefix) => words.startingWith(prefix)),
+        ...around.map((prefix) => surroundings.startingWith(prefix)),
+      ];
+      return { named, around, runs };
     });
-    return Uint32Array.from(complete);
+    const rarest = wanted.reduce((a, b) => (sizeOf(a.runs) <= sizeOf(b.runs) ? a : b));
+    if (tokens.length === 1) return rarest.runs;
+    const hasAll = (entry: number): boolean => {
+      let inName = false;
+      for (const { named, around } of wanted) {
+        if (words.startsAny(entry, named)) inName = true;
+        else if (!surroundings.startsAny(entry, around)) return false;
+      }
+      return inName;
+    };
+    return rarest.runs.map((run) => run.filter(hasAll));
   }
 
   /** Inserts the entries not yet taken into `hits`, which stays sorted and within `limit`. */

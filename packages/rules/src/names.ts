@@ -48,3 +48,11 @@ export const queryTokens = (query: string): string[] =>
     .split(/[\s,]+/)
     .map(nameKey)
     .filter(Boolean);
+
+/** Text as it reads: one way to write each accent, single spaces, and no invisible marks. */
+export const tidyText = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();

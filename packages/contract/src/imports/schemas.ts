@@ -14,7 +14,7 @@ export const IMPORT_PROBLEMS = {
   not_geojson: 'Expected a GeoJSON FeatureCollection',
   wrong_projection: 'Export the file in WGS 84 (EPSG:4326)',
   empty_file: 'The file has no rows',
-  file_too_large: 'The file is over 32 MB, or over 200 MB once unpacked',
+  file_too_large: 'The file is over 32 MB, or too large once unpacked',
   too_many_rows: 'The file has more than 100,000 rows',
   missing_column: 'This column is missing',
   duplicate_column: 'Two columns mean the same thing',
@@ -50,6 +50,8 @@ export type ImportAction = (typeof IMPORT_ACTIONS)[number];
 export const importReport = z.object({
   /** What happened, or in a preview what would. */
   counts: z.record(z.enum(IMPORT_ACTIONS), z.number().int()),
+  /** Rows that gave way, wholly or in part, to a closure or a later edit by a person. */
+  kept: z.number().int().optional(),
   /** With any problem, nothing is imported. */
   problemCount: z.number().int(),
   /** The first 200. */

@@ -58,7 +58,7 @@ export const placesEndpoints = defineEndpoints({
   },
   syncPlaces: {
     method: 'GET',
-    path: '/sync/places',
+    path: '/places/sync',
     access: 'public',
     summary: 'The places added, changed or removed since a cursor',
     query: syncQuery,
