@@ -1,6 +1,7 @@
 import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from './geo';
 import { Lexicon } from './lexicon';
 import { nameTails, queryTokens } from './names';
+import type { Bounds } from './point-index';
 
 /** Which comes first among equally good matches. */
 export const STANDING = { town: 0, locality: 1, spot: 2 } as const;
@@ -63,11 +64,8 @@ export class NameIndex {
   /** The best matches, and among equals the nearest. */
   search(query: string, near: Point, limit: number): NameHit[] {
     const hits: NameHit[] = [];
-    const taken = new Uint8Array(this.entries.length);
     for (const [match, runs] of this.matches(query)) {
-      // After a few letters, the station down the road is likelier than a distant village.
-      const lowest = match === MATCH.start ? STANDING.locality : STANDING.spot;
-      this.collect(runs, taken, near, limit, hits, match, lowest);
+      this.collect(match, runs, near, limit, hits);
       if (hits.length === limit) break;
     }
     return hits;
@@ -121,43 +119,39 @@ export class NameIndex {
     return rarest.runs.map((run) => run.filter(hasAll));
   }
 
-  /** Inserts the entries not yet taken into `hits`, which stays sorted and within `limit`. */
+  /** Inserts matches into `hits`, which stays sorted, within `limit` and free of repeats. */
   private collect(
+    match: number,
     runs: Uint32Array[],
-    taken: Uint8Array,
     near: Point,
     limit: number,
     hits: NameHit[],
-    match: number,
-    lowestStanding: number,
   ): void {
     const { standings, lats, lngs } = this;
-    const [lat, lng] = [toGrid(near.lat), toGrid(near.lng)];
-    // Once `hits` is full, what ranks no better than its last and lies outside this box is out.
-    let [worstRank, latReach, lngReach] = [Infinity, 0, 0];
+    // After a few letters, the station down the road is likelier than a distant village.
+    const lowest = match === MATCH.start ? STANDING.locality : STANDING.spot;
+    // Once `hits` is full, what stands no better than its last and lies outside this box is out.
+    let [worstStanding, south, north, west, east] = [STANDING.spot + 1, 0, 0, 0, 0];
     for (const run of runs) {
       for (let i = 0, end = run.length; i < end; i++) {
         const entry = run[i] as number;
-        if (taken[entry] === 1) continue;
-        taken[entry] = 1;
-        const standing = standings[entry] as number;
-        const rank = match + (standing < lowestStanding ? standing : lowestStanding);
-        if (rank > worstRank) continue;
-        if (rank === worstRank) {
-          const north = (lats[entry] as number) - lat;
-          if (north > latReach || north < -latReach) continue;
-          const east = (lngs[entry] as number) - lng;
-          if (east > lngReach || east < -lngReach) continue;
+        if ((standings[entry] as number) >= worstStanding) {
+          const lat = lats[entry] as number;
+          if (lat < south || lat > north) continue;
+          const lng = lngs[entry] as number;
+          if (lng < west || lng > east) continue;
         }
+        const rank = match + Math.min(standings[entry] as number, lowest);
         const hit = { entry, rank, distanceM: distanceM(near, this.entries[entry] as Named) };
         let at = hits.length;
         while (at > 0 && compareHits(hit, hits[at - 1] as NameHit) < 0) at--;
+        if (at === limit || hits.some((other) => other.entry === entry)) continue;
         hits.splice(at, 0, hit);
-        if (hits.length < limit) continue;
-        hits.length = limit;
-        const worst = hits[limit - 1] as NameHit;
-        worstRank = worst.rank;
-        [latReach, lngReach] = reachOf(near, worst.distanceM);
+        if (hits.length > limit) hits.pop();
+        const worst = hits[limit - 1];
+        if (!worst) continue;
+        worstStanding = worst.rank - match;
+        ({ south, north, west, east } = boxAround(near, worst.distanceM));
       }
     }
   }
@@ -169,9 +163,15 @@ export const compareHits = (a: Omit<NameHit, 'entry'>, b: Omit<NameHit, 'entry'>
 /** Degrees as whole numbers, which an interpreter compares without allocating. */
 const toGrid = (degrees: number): number => Math.round(degrees * 1e5);
 
-/** Half the sides of a box, in grid units, that holds every point within a distance. */
-function reachOf(centre: Point, metres: number): [lat: number, lng: number] {
-  const lat = metres / METRES_PER_DEGREE;
-  const narrowest = Math.cos(Math.min(90, Math.abs(centre.lat) + lat) * RADIANS_PER_DEGREE);
-  return [toGrid(lat) + 2, toGrid(Math.min(360, lat / narrowest)) + 2];
+/** A box, in grid units, that holds every point within a distance. */
+function boxAround({ lat, lng }: Point, metres: number): Bounds {
+  const height = metres / METRES_PER_DEGREE + 1e-4;
+  const narrowest = Math.cos(Math.min(90, Math.abs(lat) + height) * RADIANS_PER_DEGREE);
+  const width = Math.min(360, height / narrowest);
+  return {
+    south: toGrid(lat - height),
+    north: toGrid(lat + height),
+    west: toGrid(lng - width),
+    east: toGrid(lng + width),
+  };
 }
