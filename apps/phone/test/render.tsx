@@ -17,6 +17,7 @@ import { resetServer, serve, type Handlers } from './fake-server';
 import { openSocket } from './fake-socket';
 
 export { requests, serve } from './fake-server';
+export { aUser } from './users';
 
 // The first render of a file compiles the screens, slowly on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
@@ -28,17 +29,6 @@ interface Options {
   language?: Language;
   server?: Handlers;
 }
-
-export const aUser = (changes: Partial<User> = {}): User => ({
-  id: '00000000-0000-4000-8000-000000000001',
-  phone: '+2290197123456',
-  displayName: 'Sample User',
-  roles: ['passenger'],
-  ratingAvg: null,
-  ratingCount: 0,
-  createdAt: '2027-01-01T00:00:00.000Z',
-  ...changes,
-});
 
 /** Lets pending replies and renders finish. */
 export const settle = () => act(async () => {});

@@ -15,6 +15,8 @@ export async function request<T>(send: () => Promise<T>, signal?: AbortSignal): 
   try {
     const reply = await send();
     reportReachable(true);
+    // What was meant for someone who has since signed out must not reach the next user's cache.
+    if (reply && token && token !== currentToken()) throw new ApiError('unauthenticated');
     return reply;
   } catch (error) {
     if (!signal?.aborted) reportReachable(!(error instanceof NetworkError));

@@ -23,10 +23,7 @@ export const currentToken = (): string | null => useSession.getState().token;
 
 export const endSession = (): void => useSession.setState({ token: null, user: null });
 
-/** Ignores a late reply about someone who has since signed out. */
-export function updateUser(user: User): void {
-  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
-}
+export const updateUser = (user: User): void => useSession.setState({ user });
 
 /** Calls back when a signed-in user's session ends, whatever ended it: erase what was theirs. */
 export function onSignOut(listener: () => void): () => void {

@@ -1,5 +1,5 @@
 import '../platform/plural-rules';
-import { LANGUAGES, type Language } from '@carpool/rules/language';
+import type { Language } from '@carpool/rules/language';
 import { createInstance } from 'i18next';
 import { currentLanguage, useLanguage } from './language';
 
@@ -46,7 +46,8 @@ export function defineCatalogue<const T extends Texts>(
   name: string,
   texts: { en: T; fr: NoInfer<Record<keyof T, string>> },
 ): Catalogue<T> {
-  for (const language of LANGUAGES) i18next.addResourceBundle(language, name, texts[language]);
+  i18next.addResourceBundle('en', name, texts.en);
+  i18next.addResourceBundle('fr', name, withFrenchSpacing(texts.fr));
   const translator =
     (language: () => Language): Translate<T> =>
     (key, ...[values]: object[]) =>
@@ -61,3 +62,12 @@ export function defineCatalogue<const T extends Texts>(
 }
 
 const countOf = (values?: { count?: number }): { count?: number } => ({ count: values?.count });
+
+/** French puts a space before `?` and inside quotes, where a line must not break. */
+const withFrenchSpacing = (texts: Texts): Texts =>
+  Object.fromEntries(
+    Object.entries(texts).map(([key, text]) => [
+      key,
+      text.replace(/ ([?!:;»])/g, '\u00a0$1').replace(/« /g, '«\u00a0'),
+    ]),
+  );

@@ -8,4 +8,4 @@ export function box(x: number, y: number, width: number, height: number, r = 1.5
   return `M${x + r} ${y}h${across}${corner(r, r)}v${down}${corner(-r, r)}h${-across}${corner(-r, -r)}v${-down}${corner(r, -r)}z`;
 }
 
-export const dot = (x: number, y: number): string => circle(x, y, 0.3);
+export const dot = (x: number, y: number): string => `M${x} ${y}h.1`;

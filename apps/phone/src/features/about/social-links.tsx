@@ -35,7 +35,7 @@ export function SocialLinks(): ReactNode {
             {...NETWORKS[network]}
             variant="secondary"
             compact
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, minWidth: '45%' }}
             onPress={() => follow(url)}
           />
         ))}

@@ -35,7 +35,7 @@ export const { useT } = defineCatalogue('home', {
     clearSearch: 'Effacer la recherche',
     settings: 'Réglages',
     fuel: 'Carburant',
-    fuelHint: 'Les stations proches et leur stock',
+    fuelHint: 'Les stations proches et leur\u00a0stock',
     car_wash: 'Lavage',
     gas: 'Gaz',
     garage: 'Garage',

@@ -10,7 +10,7 @@ import {
 import { api } from '../../api/client';
 import { keptOffline } from '../../api/kept-offline';
 import { queryClient } from '../../api/query-client';
-import { currentToken, useUser } from '../../api/session';
+import { useUser } from '../../api/session';
 import { currentLanguage } from '../../i18n/language';
 import { pushToken } from '../../platform/push';
 import { t } from './words';
@@ -59,10 +59,8 @@ export function applyRead(unread: { unreadCount: number }): void {
 export function markRead(ids: string[]): void {
   const read = (item: Notification): Notification =>
     ids.includes(item.id) ? { ...item, readAt: toIso(Date.now()) } : item;
-  const token = currentToken();
   api.markNotificationsRead({ body: { ids } }).then(
     (unread) => {
-      if (token !== currentToken()) return;
       queryClient.setQueryData<Pages>(
         LIST,
         (data) =>

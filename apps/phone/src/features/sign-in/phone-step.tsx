@@ -18,7 +18,7 @@ import { Step } from './step';
 import { useCooldown } from './use-cooldown';
 import { useT } from './words';
 
-const EXAMPLES: Record<Country, string> = { BJ: '01 97 12 34 56', TG: '90 11 23 45' };
+const PATTERNS: Record<Country, string> = { BJ: '01 XX XX XX XX', TG: 'XX XX XX XX' };
 
 /** A full number, split between the picker and the field. */
 function split(phone: string): { country: Country; typed: string } {
@@ -85,7 +85,7 @@ export function PhoneStep({ onSent }: { onSent: () => void }): ReactNode {
             {DIAL_CODES[country]}
           </Text>
         }
-        placeholder={EXAMPLES[country]}
+        placeholder={PATTERNS[country]}
         inputMode="tel"
         autoComplete="tel-national"
         enterKeyHint="send"
