@@ -85,7 +85,7 @@ test('check 12: Write to us stores the message and confirms it', async ({ server
 
   await expect(page.getByText('Message sent. Thank you!')).toBeVisible();
   await expect(field(page, 'Message')).toBeEmpty();
-  const { items } = await (await server.admin()).api.listContactMessages();
+  const { items } = await (await server.admin()).api.listMessages();
   expect(items).toMatchObject([message]);
 });
 

@@ -28,7 +28,7 @@ test('the web build takes updates, and reopens any screen with its server gone',
   const fetched: string[] = [];
   server.addHook('onRequest', async ({ url }) => void fetched.push(url));
   await serveSinglePageApp(server, '/app', folder);
-  const url = await server.listen({ host: '127.0.0.1' });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
   const version = page.locator('body');
   const update = page.getByRole('button', { name: 'Update', exact: true });
 

@@ -38,7 +38,7 @@ async function reopen() {
   await persistQueryClientRestore({ queryClient, ...persistOptions });
 }
 
-beforeEach(() => jest.useFakeTimers());
+jest.useFakeTimers();
 afterEach(() => {
   endSession();
   queryClient.clear();

@@ -19,6 +19,8 @@ import { offerPush } from '../features/notifications/queries';
 import { navigationRef } from '../ui/navigation';
 import { linking } from './linking';
 
+jest.mock('expo-constants', () => ({ expoConfig: { version: '0.1.0' } }));
+
 const ID = '00000000-0000-4000-8000-00000000000a';
 const press = async (name: string | RegExp, role = 'button') => {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -186,9 +188,7 @@ describe('notifications', () => {
     await act(async () => offerPush());
     expect(Push.getPermissionsAsync).not.toHaveBeenCalled();
 
-    const config = jest
-      .spyOn(Constants, 'expoConfig', 'get')
-      .mockReturnValue({ extra: { eas: { projectId: 'project' } } } as never);
+    Constants.expoConfig!.extra = { eas: { projectId: 'project' } };
     await act(async () => useSession.setState({ token: 'next' }));
     expect(Push.getPermissionsAsync).toHaveBeenCalled();
     expect(Push.requestPermissionsAsync).not.toHaveBeenCalled();
@@ -205,6 +205,5 @@ describe('notifications', () => {
 
     await act(async () => useSession.setState({ token: null, user: null }));
     expect(Push.unregisterForNotificationsAsync).toHaveBeenCalled();
-    config.mockRestore();
   });
 });

@@ -24,7 +24,6 @@ export function Logo({ height }: { height: number }): ReactNode {
   }, [progress]);
   return (
     <Animated.View
-      testID="logo"
       style={{ transformOrigin: '50% 6%', transform: [{ rotate: progress.interpolate(SWING) }] }}
     >
       <Drawing picture={LOGO} height={height} />
