@@ -130,6 +130,11 @@ test.each(Object.values(endpoints))(
   },
 );
 
+test('an address too long to parse is refused in the usual shape', async () => {
+  const response = await fetch(`${server.url}/search?q=${'x'.repeat(20_000)}`);
+  expect([response.status, (await response.json()).error.code]).toEqual([413, 'too_large']);
+});
+
 test('the live channel answers any message and stays open', async () => {
   const messages = fc.array(
     fc.oneof(nearlyValid(clientMessage, []).map(JSON.stringify), fc.string(), fc.uint8Array()),

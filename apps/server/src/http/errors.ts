@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { ApiError } from '@carpool/contract/errors';
 import type { FastifyReply } from 'fastify';
 
@@ -37,4 +39,18 @@ export function sendError(reply: FastifyReply, error: ApiError): FastifyReply {
     .header('cache-control', 'no-store')
     .type('application/json; charset=utf-8')
     .send(error.toBody());
+}
+
+/** Answers a request that Node could not parse, for which there is no reply object. */
+export function refuseUnreadable({ code }: { code: string }, socket: Socket): void {
+  const error = new ApiError(code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid_input');
+  const body = JSON.stringify(error.toBody());
+  const head = [
+    `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+    'connection: close',
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

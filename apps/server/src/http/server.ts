@@ -1,7 +1,7 @@
 import { ApiError } from '@carpool/contract/errors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Platform } from '../platform/platform';
-import { sendError, toApiError } from './errors';
+import { refuseUnreadable, sendError, toApiError } from './errors';
 
 const MAX_JSON_BYTES = 256 * 1024;
 /** Long enough for a 5 MB upload on a slow mobile link. */
@@ -16,6 +16,7 @@ export function createHttpServer({
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (error, _request, reply) => void sendError(reply, toApiError(error)),
   });
   app.decorateRequest('caller', undefined);
