@@ -4,8 +4,7 @@ import { map } from './0003-map';
 import { drivers } from './0004-drivers';
 import { notifications } from './0005-notifications';
 import { carpool } from './0006-carpool';
-import { imports } from './0007-imports';
-import { office } from './0008-office';
+import { office } from './0007-office';
 
 /** In order. A released migration is never edited: a change is a new entry. */
 export const migrations: Record<string, string> = {
@@ -15,6 +14,5 @@ export const migrations: Record<string, string> = {
   '0004-drivers': drivers,
   '0005-notifications': notifications,
   '0006-carpool': carpool,
-  '0007-imports': imports,
-  '0008-office': office,
+  '0007-office': office,
 };

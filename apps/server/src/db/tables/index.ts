@@ -4,7 +4,6 @@ import type { MapTables } from './map';
 import type { DriversTables } from './drivers';
 import type { NotificationsTables } from './notifications';
 import type { CarpoolTables } from './carpool';
-import type { ImportsTables } from './imports';
 import type { OfficeTables } from './office';
 
 /** The tables as queries see them: camelCase names, and timestamps as ISO strings. */
@@ -14,5 +13,4 @@ export type Tables = AccountsTables &
   DriversTables &
   NotificationsTables &
   CarpoolTables &
-  ImportsTables &
   OfficeTables;

@@ -1,1 +1,0 @@
-export type ImportsTables = Record<never, never>;
