@@ -1,6 +1,5 @@
-import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LngLat, type Point } from '../geo';
-import { measureLine, projectOnSegment } from '../line';
-import type { Bounds } from '../point-index';
+import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from '../geo';
+import { measureLine } from '../line';
 import { boundsOf } from '../polygon';
 import type { Route } from '../route';
 import { MINUTE_MS } from '../time';
@@ -29,12 +28,6 @@ export interface Spot extends Point {
   label: string | null;
   alongM: number;
   gapM: number;
-}
-
-function boundsAround({ lat, lng }: Point, radiusM: number): Bounds {
-  const dLat = radiusM / METRES_PER_DEGREE;
-  const dLng = dLat / Math.cos(lat * RADIANS_PER_DEGREE);
-  return { west: lng - dLng, south: lat - dLat, east: lng + dLng, north: lat + dLat };
 }
 
 /** `vertex` is the index in the geometry at which the route reaches a named point. */
@@ -70,40 +63,64 @@ export function delayMs({ lengthM, durationMin }: Course, alongM: number): numbe
   return Math.round((durationMin * alongM) / (lengthM || 1)) * MINUTE_MS;
 }
 
-/** The named points within reach, and the nearest spot of each passage of the road. */
+function spotOnRoad(road: Float32Array, segment: number, fraction: number, square: number): Spot {
+  const between = (field: number): number => {
+    const start = road[3 * segment + field] ?? 0;
+    return start + fraction * ((road[3 * segment + 3 + field] ?? 0) - start);
+  };
+  const gapM = Math.sqrt(square) * METRES_PER_DEGREE;
+  return { lat: between(1), lng: between(0), label: null, alongM: between(2), gapM };
+}
+
+/**
+ * The named points within reach, and the nearest spot of each passage of the road. A search spends
+ * most of its time here, so the projection is written out on the flat arrays, in squared degrees.
+ */
 export function spotsNear(course: Course, position: Point, radiusM: number): Spot[] {
-  const { west, south, east, north } = boundsAround(position, radiusM);
+  const { lat, lng } = position;
+  const reach = radiusM / METRES_PER_DEGREE;
   const spots: Spot[] = [];
-  for (const { label, lat, lng, alongM } of course.points) {
-    if (lat < south || lat > north) continue;
-    const gapM = distanceM(position, { lat, lng });
-    if (gapM <= radiusM) spots.push({ lat, lng, label, alongM, gapM });
+  for (const point of course.points) {
+    const gapM = Math.abs(point.lat - lat) > reach ? Infinity : distanceM(position, point);
+    if (gapM > radiusM) continue;
+    spots.push({ lat: point.lat, lng: point.lng, label: point.label, alongM: point.alongM, gapM });
   }
 
   const { road, boxes } = course;
+  const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
+  const reachEast = reach / shrink;
   const segmentCount = road.length / 3 - 1;
-  let lastInReach = -2;
+  // The nearest spot so far of the passage under way, and that passage's latest segment.
+  let nearest = -1;
+  let nearestFraction = 0;
+  let nearestSquare = Infinity;
+  let latest = -2;
   for (let box = 0; box < boxes.length; box += 4) {
-    if ((boxes[box + 1] ?? 0) > north || (boxes[box + 3] ?? 0) < south) continue;
-    if ((boxes[box] ?? 0) > east || (boxes[box + 2] ?? 0) < west) continue;
-    const first = (box / 4) * BLOCK_SEGMENTS;
-    for (let i = first; i < Math.min(first + BLOCK_SEGMENTS, segmentCount); i++) {
-      const from: LngLat = [road[3 * i] ?? 0, road[3 * i + 1] ?? 0];
-      const to: LngLat = [road[3 * i + 3] ?? 0, road[3 * i + 4] ?? 0];
-      const { fraction, offsetM: gapM } = projectOnSegment(position, from, to);
-      if (gapM > radiusM) continue;
-      const samePassage = lastInReach === i - 1;
-      lastInReach = i;
-      if (samePassage && gapM >= (spots[spots.length - 1]?.gapM ?? 0)) continue;
-      const startM = road[3 * i + 2] ?? 0;
-      spots[spots.length - (samePassage ? 1 : 0)] = {
-        lat: from[1] + fraction * (to[1] - from[1]),
-        lng: from[0] + fraction * (to[0] - from[0]),
-        label: null,
-        alongM: startM + fraction * ((road[3 * i + 5] ?? 0) - startM),
-        gapM,
-      };
+    if ((boxes[box + 1] ?? 0) > lat + reach || (boxes[box + 3] ?? 0) < lat - reach) continue;
+    if ((boxes[box] ?? 0) > lng + reachEast || (boxes[box + 2] ?? 0) < lng - reachEast) continue;
+    const first = (box >> 2) * BLOCK_SEGMENTS;
+    for (let i = first; i < first + BLOCK_SEGMENTS && i < segmentCount; i++) {
+      const x = (lng - (road[3 * i] ?? 0)) * shrink;
+      const y = lat - (road[3 * i + 1] ?? 0);
+      const dx = x - (lng - (road[3 * i + 3] ?? 0)) * shrink;
+      const dy = y - (lat - (road[3 * i + 4] ?? 0));
+      const dot = x * dx + y * dy;
+      const fraction = dot <= 0 ? 0 : Math.min(1, dot / (dx * dx + dy * dy));
+      const east = x - fraction * dx;
+      const north = y - fraction * dy;
+      const square = east * east + north * north;
+      if (square > reach * reach) continue;
+      if (nearest >= 0 && latest < i - 1) {
+        spots.push(spotOnRoad(road, nearest, nearestFraction, nearestSquare));
+        nearestSquare = Infinity;
+      }
+      latest = i;
+      if (square >= nearestSquare) continue;
+      nearest = i;
+      nearestFraction = fraction;
+      nearestSquare = square;
     }
   }
+  if (nearest >= 0) spots.push(spotOnRoad(road, nearest, nearestFraction, nearestSquare));
   return spots;
 }

@@ -1,5 +1,6 @@
 import { CARPOOL_LIMITS } from '@carpool/contract/carpool/limits';
 import { HOUR_MS } from '@carpool/rules/time';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import {
   AFLAO,
@@ -168,6 +169,27 @@ it('pages upcoming and past bookings, and limits how often one may ask', async (
   const rest = await list({ query: { when: 'past', cursor: page.nextCursor } });
   expect([...idsOf(page), ...idsOf(rest)]).toEqual(asked);
   expect(await refusal(list({ query: { cursor: 'nonsense' } }))).toBe('invalid_input');
+});
+
+it("limits a passenger's active bookings, and a trip's requests", async () => {
+  const { driver, first, second, trip } = await setUp();
+  const { activeBookingsPerPassenger, requestsPerTrip } = CARPOOL_LIMITS;
+  await sql`
+    with copies as (
+      insert into trips
+      select (jsonb_populate_record(trips, jsonb_build_object('id', gen_random_uuid()))).*
+      from trips, generate_series(2, ${activeBookingsPerPassenger}::int) returning id
+    )
+    insert into bookings (trip_id, passenger_id, seats, status, created_at)
+    select id, ${first.id}::uuid, 1, 'pending', now() from copies
+    union all
+    select ${trip.id}, null, 1, 'cancelled', now() from generate_series(2, ${requestsPerTrip}::int)
+  `.execute(server.db);
+  await book(first, trip);
+  expect(await refusal(book(second, trip))).toBe('too_many_bookings');
+  const other = await publish(driver);
+  expect(await refusal(book(first, other))).toBe('too_many_bookings');
+  expect(await refusal(book(second, other))).toBe('accepted');
 });
 
 it('has the database itself refuse wrong seats and a second active booking', async () => {

@@ -28,8 +28,9 @@ export async function getTrip(db: Db, id: string, viewer: Viewer): Promise<Trip>
   if (!trip) throw notFound();
   const { polyline } = await db
     .selectFrom('tripRoutes')
+    .innerJoin('trips', 'trips.routeId', 'tripRoutes.id')
     .select('polyline')
-    .where('id', '=', trip.routeId)
+    .where('trips.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   const drives = viewer.id === trip.driverId;
   const visible = sql<SqlBool>`trip_id = ${id} and (${drives} or passenger_id = ${viewer.id})`;

@@ -23,6 +23,15 @@ interface Hit {
 const comesAfter = (hit: Hit, pickupMs: number, id: string): boolean =>
   hit.pickupMs > pickupMs || (hit.pickupMs === pickupMs && hit.departure.id > id);
 
+function insertInOrder(hits: Hit[], hit: Hit): void {
+  let at = hits.length;
+  for (let last; at > 0 && (last = hits[at - 1]); at--) {
+    if (!comesAfter(last, hit.pickupMs, hit.departure.id)) break;
+    hits[at] = last;
+  }
+  hits[at] = hit;
+}
+
 /** The first `limit + 1` trips in the window, by pick-up time. */
 function earliestHits(lines: Line[], query: TripSearch, country: Country, nowMs: number): Hit[] {
   const journey = journeyBetween(query.from, query.to);
@@ -33,19 +42,20 @@ function earliestHits(lines: Line[], query: TripSearch, country: Country, nowMs:
   let latestMs = window.endMs - 1;
   const hits: Hit[] = [];
 
-  for (const { course, departures } of lines) {
-    const earliestMs = Math.max(nowMs, startMs - course.durationMin * MINUTE_MS);
-    const next = departures[firstFrom(departures, earliestMs)];
-    const match = next && next.departMs <= latestMs && matchCourse(course, journey);
+  for (const line of lines) {
+    const { course, departures, timesMs } = line;
+    const first = firstFrom(line, Math.max(nowMs, startMs - course.durationMin * MINUTE_MS));
+    const match = (timesMs[first] ?? Infinity) <= latestMs && matchCourse(course, journey);
     if (!match) continue;
 
-    const first = firstFrom(departures, Math.max(nowMs, startMs - match.pickupDelayMs));
-    for (let i = first, departure; (departure = departures[i]); i++) {
-      const hit = { pickupMs: departure.departMs + match.pickupDelayMs, departure, match };
-      if (hit.pickupMs > latestMs) break;
-      if (departure.seatsLeft < query.seats || !comesAfter(hit, afterMs, afterId)) continue;
-      const before = hits.findLastIndex((other) => !comesAfter(other, hit.pickupMs, departure.id));
-      hits.splice(before + 1, 0, hit);
+    for (let i = first; i < timesMs.length; i++) {
+      const pickupMs = (timesMs[i] ?? Infinity) + match.pickupDelayMs;
+      if (pickupMs > latestMs) break;
+      const departure = departures[i];
+      if (pickupMs < startMs || !departure || departure.seatsLeft < query.seats) continue;
+      const hit = { pickupMs, departure, match };
+      if (!comesAfter(hit, afterMs, afterId)) continue;
+      insertInOrder(hits, hit);
       if (hits.length > query.limit + 1) hits.pop();
       latestMs = hits[query.limit]?.pickupMs ?? latestMs;
     }

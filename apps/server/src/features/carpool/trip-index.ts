@@ -10,11 +10,13 @@ export interface Departure {
   openJson: string;
 }
 
-/** A route, and the open trips that take it, by time and then by id. */
+/** A route, and the open trips that take it, earliest first. */
 export interface Line {
   routeId: string;
   course: Course;
   departures: Departure[];
+  /** Their times again, side by side in memory, where they are several times quicker to search. */
+  timesMs: number[];
 }
 
 const CELLS_PER_DEGREE = 5;
@@ -38,15 +40,13 @@ function cellsInReach({ points, boxes }: Course): Set<number> {
   return cells;
 }
 
-/** The position of the first departure that does not come before a time and an id. */
-export function firstFrom(departures: Departure[], atMs: number, id = ''): number {
-  let [low, high] = [0, departures.length];
-  while (low < high) {
+/** The position of a line's first departure at or after a time. */
+export function firstFrom({ timesMs }: Line, atMs: number): number {
+  let low = 0;
+  for (let high = timesMs.length; low < high;) {
     const middle = (low + high) >> 1;
-    const other = departures[middle];
-    if (other && (other.departMs < atMs || (other.departMs === atMs && other.id < id))) {
-      low = middle + 1;
-    } else high = middle;
+    if ((timesMs[middle] ?? Infinity) < atMs) low = middle + 1;
+    else high = middle;
   }
   return low;
 }
@@ -58,7 +58,7 @@ export function firstFrom(departures: Departure[], atMs: number, id = ''): numbe
 export class TripIndex {
   readonly #lines = new Map<string, Line>();
   readonly #cells = new Map<number, Set<Line>>();
-  readonly #trips = new Map<string, { line: Line; departMs: number }>();
+  readonly #trips = new Map<string, { line: Line; departure: Departure }>();
 
   courseOf(routeId: string): Course | undefined {
     return this.#lines.get(routeId)?.course;
@@ -67,17 +67,20 @@ export class TripIndex {
   /** The trip must not be in the index already. */
   add(departure: Departure, routeId: string, course: Course): void {
     const line = this.#lines.get(routeId) ?? this.#open(routeId, course);
-    const { id, departMs } = departure;
-    line.departures.splice(firstFrom(line.departures, departMs, id), 0, departure);
-    this.#trips.set(id, { line, departMs });
+    const position = firstFrom(line, departure.departMs);
+    line.departures.splice(position, 0, departure);
+    line.timesMs.splice(position, 0, departure.departMs);
+    this.#trips.set(departure.id, { line, departure });
   }
 
   remove(id: string): void {
     const trip = this.#trips.get(id);
     if (!trip) return;
-    const { line, departMs } = trip;
+    const { line, departure } = trip;
     this.#trips.delete(id);
-    line.departures.splice(firstFrom(line.departures, departMs, id), 1);
+    const position = line.departures.indexOf(departure, firstFrom(line, departure.departMs));
+    line.departures.splice(position, 1);
+    line.timesMs.splice(position, 1);
     if (line.departures.length > 0) return;
     this.#lines.delete(line.routeId);
     for (const key of cellsInReach(line.course)) this.#cells.get(key)?.delete(line);
@@ -96,7 +99,7 @@ export class TripIndex {
   }
 
   #open(routeId: string, course: Course): Line {
-    const line: Line = { routeId, course, departures: [] };
+    const line: Line = { routeId, course, departures: [], timesMs: [] };
     this.#lines.set(routeId, line);
     for (const key of cellsInReach(course)) {
       this.#cells.set(key, (this.#cells.get(key) ?? new Set<Line>()).add(line));

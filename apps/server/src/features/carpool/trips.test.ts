@@ -216,6 +216,7 @@ describe('cancelling', () => {
     const gone = await publish(driver, { departAt: hourly(1)[0] });
     await uploadDocument(driver);
     const upcoming = await publish(driver);
+    const empty = await publish(driver, { departAt: inBenin('06:00') });
     await bookAndAccept(passenger, driver, upcoming);
     server.clock.advance(2 * HOUR_MS);
 
@@ -226,6 +227,7 @@ describe('cancelling', () => {
     });
     expect((await driver.api.listMyTrips()).items).toMatchObject([
       { id: upcoming.id, status: 'cancelled' },
+      { id: empty.id, status: 'cancelled' },
       { id: gone.id, status: 'open' },
     ]);
     expect(await tripNotices(passenger)).toEqual(['booking_accepted', 'trip_cancelled']);
