@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
 import compress from '@fastify/compress';
-import { afterEach, beforeEach, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { z } from 'zod';
 
 export const EXPO_ACCESS_TOKEN = 'test-access-token';
@@ -55,12 +55,10 @@ const failure = (token: string, error: string): object => ({
 export function useExpoPush(): Behaviour & { url: string } {
   const expo = { ...fresh(), url: '' };
   const tokenOfTicket = new Map<string, string>();
-  let malformed: unknown[];
+  const malformed: unknown[] = [];
   let stop: () => Promise<void>;
 
-  beforeEach(async () => {
-    Object.assign(expo, fresh());
-    malformed = [];
+  beforeAll(async () => {
     const app = Fastify({ forceCloseConnections: true });
     await app.register(compress);
     app.setErrorHandler((error, _request, reply) => {
@@ -107,9 +105,10 @@ export function useExpoPush(): Behaviour & { url: string } {
     stop = () => app.close();
   });
 
-  afterEach(async () => {
-    await stop();
-    expect(malformed).toEqual([]);
+  afterEach(() => {
+    Object.assign(expo, fresh());
+    expect(malformed.splice(0)).toEqual([]);
   });
+  afterAll(() => stop());
   return expo;
 }

@@ -14,10 +14,10 @@ import {
   TOMORROW,
   tripNotices,
 } from '../../../test/carpool';
+import { useCarpoolServer } from '../../../test/carpool-server';
 import { refusal, type TestUser } from '../../../test/clients';
-import { useTestServer } from '../../../test/server';
 
-const server = useTestServer();
+const server = useCarpoolServer();
 const wait = (user: TestUser, changes = {}) =>
   user.api.createTripAlert({ body: { from: COTONOU, to: PARAKOU, date: TOMORROW, ...changes } });
 

@@ -17,10 +17,10 @@ import {
   search,
   tripNotices,
 } from '../../../test/carpool';
+import { useCarpoolServer } from '../../../test/carpool-server';
 import { refusal } from '../../../test/clients';
-import { useTestServer } from '../../../test/server';
 
-const server = useTestServer();
+const server = useCarpoolServer();
 
 async function setUp(changes = {}) {
   const driver = await newDriver(server);

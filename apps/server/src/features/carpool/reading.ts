@@ -1,6 +1,6 @@
 import type { HistoryQuery } from '@carpool/contract/carpool/inputs';
 import type { Booking, DriverTrip, Trip } from '@carpool/contract/carpool/schemas';
-import { id as uuid, type List } from '@carpool/contract/shapes';
+import { id as uuid, timestamp, type List } from '@carpool/contract/shapes';
 import { DONE_AFTER_MS } from '@carpool/rules/carpool/trip';
 import { toIso } from '@carpool/rules/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { readCursor, toPage } from '../../db/paging';
 import { notFound } from './refuse';
-import { anyOf, byTrip, cursorTime, idsOf } from './rows';
+import { anyOf, byTrip, idsOf } from './rows';
 import {
   readBookings,
   readTrips,
@@ -73,7 +73,7 @@ function history(
   const ascending = when === 'upcoming';
   const [beyond, direction] = [sql.raw(ascending ? '>' : '<'), sql.raw(ascending ? 'asc' : 'desc')];
   const column = sql.ref(tie.column);
-  const after = readCursor(cursor, z.tuple([cursorTime, tie.schema]));
+  const after = readCursor(cursor, z.tuple([timestamp, tie.schema]));
   const conditions = [
     when && sql`depart_at ${sql.raw(ascending ? '>' : '<=')} ${toIso(nowMs - DONE_AFTER_MS)}`,
     after && sql`(depart_at, ${column}) ${beyond} (${after[0]}, ${after[1]})`,

@@ -17,9 +17,8 @@ export const anyOf = (ids: readonly string[]): Expression<string> => sql`any(${i
 
 export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-/** The cursor of a list that is sorted by a time. PostgreSQL refuses some years that ISO allows. */
-export const cursorTime = timestamp.regex(/^2.*Z$/);
-export const timeAndId = z.tuple([cursorTime, uuid]);
+/** The cursor of a list that is sorted by a time. */
+export const timeAndId = z.tuple([timestamp, uuid]);
 
 /** Trips that are not cancelled and have not left. */
 export const isUpcoming = (nowMs: number): Expression<SqlBool> =>

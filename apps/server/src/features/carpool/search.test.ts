@@ -19,11 +19,12 @@ import {
   search,
   TOMORROW,
 } from '../../../test/carpool';
+import { useCarpoolServer } from '../../../test/carpool-server';
 import { refusal } from '../../../test/clients';
-import { engine, useTestServer } from '../../../test/server';
+import { engine } from '../../../test/server';
 import { addSamples } from '../../cli/demo';
 
-const server = useTestServer();
+const server = useCarpoolServer();
 const between = (timeFrom: string, timeTo: string, date = TOMORROW) => ({ date, timeFrom, timeTo });
 
 it('filters by day and time, with both ends counted and across midnight', async () => {

@@ -10,10 +10,10 @@ import {
   search,
   tripNotices,
 } from '../../../test/carpool';
+import { useCarpoolServer } from '../../../test/carpool-server';
 import { refusal, type TestUser } from '../../../test/clients';
-import { useTestServer } from '../../../test/server';
 
-const server = useTestServer();
+const server = useCarpoolServer();
 const departMs = Date.parse(inBenin('07:00'));
 
 async function setUp() {

@@ -7,7 +7,7 @@ import { distanceM, METRES_PER_DEGREE, toPoint, type LngLat, type Point } from '
 import { countryAt } from '@carpool/geodata/country-at';
 import { decodePolyline, encodePolyline } from '@carpool/rules/polyline';
 import type { RouteProvider } from '@carpool/rules/route';
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import simplify from 'simplify-js';
 import { jsonb, type Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -136,8 +136,6 @@ export async function forgetRoutes({ db }: Tx, routeIds: string[]): Promise<void
   await db
     .deleteFrom('tripRoutes')
     .where('id', '=', anyOf(idsOf(locked)))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('trips').select('id').whereRef('routeId', '=', 'tripRoutes.id'))),
-    )
+    .where(sql<boolean>`not exists (select from trips where route_id = trip_routes.id)`)
     .execute();
 }

@@ -21,11 +21,12 @@ import {
   tripInput,
   tripNotices,
 } from '../../../test/carpool';
+import { useCarpoolServer } from '../../../test/carpool-server';
 import { refusal } from '../../../test/clients';
 import { uploadDocument, VEHICLE } from '../../../test/drivers';
-import { START_MS, useTestServer } from '../../../test/server';
+import { START_MS } from '../../../test/server';
 
-const server = useTestServer();
+const server = useCarpoolServer();
 const hourly = (count: number, firstHour = 1) =>
   Array.from({ length: count }, (_, i) => toIso(START_MS + (firstHour + i) * HOUR_MS));
 
@@ -73,7 +74,7 @@ describe('publishing', () => {
       [{ departAt: toIso(START_MS + 30 * MINUTE_MS - 1) }, 'departure_too_soon'],
       [{ departAt: toIso(START_MS + 30 * MINUTE_MS) }, 'accepted'],
       [{ departAt: '2027-01-09T07:00:00+01:00' }, 'accepted'],
-      [{ departAt: '9999-01-01T00:00:00Z' }, 'departure_too_far'],
+      [{ departAt: '2029-01-01T00:00:00Z' }, 'departure_too_far'],
       [{ priceXof: 99 }, 'invalid_input'],
       [{ priceXof: 100 }, 'accepted'],
       [{ priceXof: 50_000 }, 'accepted'],

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@carpool/rules/time';
-import { expect, it } from 'vitest';
+import { afterEach, expect, it } from 'vitest';
 import { refusal, type TestUser } from '../../../test/clients';
 import { EXPO_ACCESS_TOKEN, useExpoPush } from '../../../test/expo-push';
 import { useTestServer } from '../../../test/server';
@@ -7,7 +7,11 @@ import { openPushService } from './expo';
 import { notify } from './service';
 
 const expo = useExpoPush();
-const server = useTestServer({ env: () => ({ EXPO_PUSH_URL: expo.url, EXPO_ACCESS_TOKEN }) });
+const server = useTestServer({
+  env: () => ({ EXPO_PUSH_URL: expo.url, EXPO_ACCESS_TOKEN }),
+  shared: true,
+});
+afterEach(() => server.db.deleteFrom('pushDevices').execute());
 
 const token = (name: string) => `ExponentPushToken[${name}]`;
 async function device(name: string, language: 'fr' | 'en' = 'fr', phone?: string) {
