@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import type { LngLat } from '@carpool/rules/geo';
+import { importOsm, type OsmOptions } from '../src/features/osm/command';
 import { UNITS_PER_DEGREE } from '../src/features/osm/pbf/elements';
 import type { OsmNode, OsmRelation, OsmWay, Tags } from '../src/features/osm/pbf/elements';
 import { writePbf } from '../src/features/osm/pbf/write';
+import type { Platform } from '../src/platform/platform';
 
 const byId = (a: { id: number }, b: { id: number }): number => a.id - b.id;
 
@@ -113,3 +117,19 @@ export const smallTogo = (): TestExtract =>
       ],
       { highway: 'trunk' },
     );
+
+/** Imports files, URLs or invented extracts, and returns what the command printed. */
+export async function runImport(
+  { platform }: { platform: Platform },
+  extracts: (string | TestExtract)[],
+  options: Partial<OsmOptions> = {},
+): Promise<string> {
+  const sources = await Promise.all(
+    extracts.map(async (it) =>
+      typeof it === 'string' ? it : it.save(join(platform.dataDir, `${randomUUID()}.osm.pbf`)),
+    ),
+  );
+  const lines: string[] = [];
+  await importOsm(platform, { sources, say: (line) => lines.push(line), ...options });
+  return lines.join('\n');
+}

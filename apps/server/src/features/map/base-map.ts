@@ -45,7 +45,8 @@ export async function loadBaseMap(
 ): Promise<BaseMap> {
   const shapes = async (tile?: Tile): Promise<Drawing[]> =>
     edition ? (await readShapes(edition.folder, tile)).map(drawShape) : [];
-  const overview = bundledDrawings().concat(await shapes(), localities.map(drawLabel));
+  const imported = await shapes();
+  const overview = bundledDrawings(imported).concat(imported, localities.map(drawLabel));
   const tree = new Flatbush(overview.length);
   for (const { bounds } of overview) tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
   tree.finish();

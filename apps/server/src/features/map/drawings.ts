@@ -1,5 +1,5 @@
 import { borderLine } from '@carpool/geodata/borders';
-import { seaPolygons } from '@carpool/geodata/sea';
+import { waterPolygons } from '@carpool/geodata/waters';
 import { COUNTRIES, type Country } from '@carpool/rules/country';
 import { toLngLat, type LngLat } from '@carpool/rules/geo';
 import { LOCALITY_KINDS, type Locality, type LocalityKind } from '@carpool/rules/locality';
@@ -21,7 +21,7 @@ export interface Drawing {
 
 const LABEL_ZOOMS: Record<LocalityKind, number> = {
   city: 5,
-  town: 7,
+  town: 8,
   village: 10,
   neighbourhood: 11,
   hamlet: 12,
@@ -51,10 +51,14 @@ function outlineOf(country: Country): LngLat[] {
   return own.concat(String(own.at(-1)) === String(shared[0]) ? shared : shared.reverse());
 }
 
-export const bundledDrawings = (): Drawing[] => [
+/** The bundle's rough lakes give way to those of an import that has any. */
+export const bundledDrawings = (imported: Drawing[]): Drawing[] => [
   ...COUNTRIES.map((country) => area('land', [outlineOf(country)])),
   ...[...COUNTRIES, 'shared' as const].map((name) => line('borders', borderLine(name))),
-  ...seaPolygons().map((rings) => area('water', rings)),
+  ...waterPolygons('sea').map((rings) => area('water', rings)),
+  ...(imported.some(({ layer }) => layer === 'water') ? [] : waterPolygons('lakes')).map((rings) =>
+    area('water', rings),
+  ),
 ];
 
 export const drawShape = ({ kind, name, lines, minZoom }: Shape): Drawing =>

@@ -4,35 +4,9 @@ import type {
   ExpressionSpecification,
   LayerSpecification,
   StyleSpecification,
-  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-
-/** The app's wall, lagoon and sun, thinned so that pins and routes stay the strongest paint. */
-const PALETTES = {
-  light: {
-    abroad: '#EBDCC6',
-    land: '#FFEFD9',
-    water: '#9FE0D8',
-    border: '#8C7B6B',
-    casing: '#C9B394',
-    major: '#FFD777',
-    road: '#FFFFFF',
-    text: '#1E1A17',
-    textMuted: '#5C5048',
-  },
-  dark: {
-    abroad: '#152B2E',
-    land: '#1B3639',
-    water: '#08191B',
-    border: '#6F9693',
-    casing: '#102426',
-    major: '#8F7B45',
-    road: '#44696B',
-    text: '#FFF3E2',
-    textMuted: '#B9C9C6',
-  },
-};
-type Palette = (typeof PALETTES)[MapTheme];
+import { labels } from './style-labels';
+import { from, isKind, PALETTES, type Palette } from './style-parts';
 
 /** Pixels at zoom levels 6, 12 and 18, from the smallest road to the largest. */
 const ROAD_WIDTHS = {
@@ -41,17 +15,6 @@ const ROAD_WIDTHS = {
   main: [0.5, 2.5, 20],
   major: [1.2, 4, 24],
 };
-
-const from = (layer: string): { source: string; 'source-layer': string } => ({
-  source: 'base',
-  'source-layer': layer,
-});
-
-const isKind = (...kinds: string[]): ExpressionSpecification => [
-  'in',
-  ['get', 'kind'],
-  ['literal', kinds],
-];
 
 function roads(colours: Palette, part: 'casing' | 'fill'): LayerSpecification[] {
   return Object.entries(ROAD_WIDTHS).map(([kind, widths]) => {
@@ -73,85 +36,40 @@ function roads(colours: Palette, part: 'casing' | 'fill'): LayerSpecification[] 
   });
 }
 
-/** With no `glyphs` in the style, MapLibre letters these in the device's own typeface. */
-function lettering(
-  { land }: Palette,
-  colour: string,
-  layout: SymbolLayerSpecification['layout'],
-): Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'> {
-  return {
-    type: 'symbol',
-    layout: { 'text-field': ['get', 'name'], 'text-font': ['sans-serif'], ...layout },
-    paint: { 'text-color': colour, 'text-halo-color': land, 'text-halo-width': 1.5 },
-  };
-}
-
-function labels(colours: Palette): LayerSpecification[] {
-  const { text, textMuted, land } = colours;
-  const townLayout: SymbolLayerSpecification['layout'] = {
-    'symbol-sort-key': ['get', 'rank'],
-    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-    'text-radial-offset': 0.45,
-  };
-  const towns = { ...from('labels'), maxzoom: 15 };
-  return [
-    {
-      id: 'road-names',
-      ...from('roads'),
-      minzoom: 13,
-      ...lettering(colours, textMuted, {
-        'symbol-placement': 'line',
-        'symbol-spacing': 320,
-        'text-size': 12,
-      }),
-    },
-    {
-      id: 'spots',
-      ...from('labels'),
-      minzoom: 14,
-      filter: isKind('meeting_point'),
-      ...lettering(colours, textMuted, { 'text-size': 11, 'text-max-width': 8 }),
-    },
-    {
-      id: 'villages',
-      ...from('labels'),
-      filter: isKind('neighbourhood', 'village', 'hamlet'),
-      ...lettering(colours, textMuted, {
-        'symbol-sort-key': ['get', 'rank'],
-        'text-size': 13,
-        'text-padding': 8,
-      }),
-    },
-    {
-      id: 'town-dots',
-      type: 'circle',
-      ...from('labels'),
-      maxzoom: 11,
-      filter: isKind('city', 'town'),
-      paint: {
-        'circle-radius': ['case', isKind('city'), 3.5, 2],
-        'circle-color': text,
-        'circle-stroke-color': land,
-        'circle-stroke-width': 1,
-      },
-    },
-    {
-      id: 'towns',
-      ...towns,
-      filter: isKind('town'),
-      ...lettering(colours, text, { ...townLayout, 'text-size': 13 }),
-    },
-    {
-      id: 'cities',
-      ...towns,
-      filter: isKind('city'),
-      ...lettering(colours, text, {
-        ...townLayout,
-        'text-font': ['Roboto Bold', 'sans-serif'],
-        'text-size': ['interpolate', ['linear'], ['zoom'], 5, 12, 12, 18],
-      }),
-    },
+/** A wash around each locality, so that a town reads as one even where no street is known. */
+function settlements({ settled }: Palette): LayerSpecification {
+  const pixelsAtZoom12: ExpressionSpecification = [
+    'match',
+    ['get', 'kind'],
+    'city',
+    130,
+    'town',
+    60,
+    'neighbourhood',
+    70,
+    25,
   ];
+  return {
+    id: 'settlements',
+    type: 'circle',
+    ...from('labels'),
+    filter: isKind('city', 'town', 'neighbourhood', 'village'),
+    maxzoom: 14,
+    paint: {
+      'circle-color': settled,
+      'circle-opacity': ['interpolate', ['linear'], ['zoom'], 13, 1, 14, 0],
+      'circle-pitch-alignment': 'map',
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        8,
+        ['/', pixelsAtZoom12, 16],
+        14,
+        ['*', pixelsAtZoom12, 4],
+      ],
+    },
+  };
 }
 
 export function styleOf(theme: MapTheme, version: string): StyleSpecification {
@@ -170,6 +88,7 @@ export function styleOf(theme: MapTheme, version: string): StyleSpecification {
     layers: [
       { id: 'abroad', type: 'background', paint: { 'background-color': colours.abroad } },
       { id: 'land', type: 'fill', ...from('land'), paint: { 'fill-color': colours.land } },
+      settlements(colours),
       // Under the water, which hides their course out to sea.
       {
         id: 'borders',

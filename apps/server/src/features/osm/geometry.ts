@@ -1,13 +1,7 @@
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LngLat, type Point } from '@carpool/rules/geo';
-import simplify from 'simplify-js';
 
 /** Within 12 degrees of the equator, a degree is nearly as wide as it is tall. */
 export const toDegrees = (metres: number): number => metres / METRES_PER_DEGREE;
-
-export function simplifyLine(line: LngLat[], toleranceM: number): LngLat[] {
-  const points = line.map(([x, y]) => ({ x, y }));
-  return simplify(points, toDegrees(toleranceM), true).map(({ x, y }) => [x, y]);
-}
 
 /** A closed ring's area and centre of gravity, by the shoelace formula. */
 export function measureRing(ring: LngLat[]): { areaM2: number; centre: Point } {

@@ -1,10 +1,10 @@
 import { MAX_LIMIT_KMH, MIN_LIMIT_KMH } from '@carpool/contract/zones/schemas';
 import type { Country } from '@carpool/rules/country';
+import { KMH_PER_MPH } from '@carpool/rules/speed';
 import type { Tags } from './pbf/elements';
 
 export const TOWN_LIMIT_KMH = 50;
 export const OPEN_ROAD_LIMIT_KMH: Record<Country, number> = { BJ: 90, TG: 100 };
-const KMH_PER_MPH = 1.609344;
 
 function readLimit(value: string): number {
   if (/^\w\w:urban$/i.test(value)) return TOWN_LIMIT_KMH;

@@ -1,13 +1,13 @@
 import { MAX_TILE_ZOOM } from '@carpool/contract/map/endpoints';
+import { simplifyLine } from '../../platform/simplify';
 import type { Shape } from '../map/service';
 import { chainBy } from './chains';
 import { lineOf, type Extract } from './extract';
-import { simplifyLine } from './geometry';
 import { sitesOf } from './sites';
 import { isWater, nameOf, roadClassOf, textOf } from './tags';
 
 const TOLERANCE_M = 2;
-const ROAD_ZOOMS = { major: 5, main: 7, link: 11 };
+const ROAD_ZOOMS = { major: 5, main: 8, link: 11 };
 /** Each zoom level further out shows only water four times as large. */
 const SMALLEST_WATER_M2 = 5000;
 

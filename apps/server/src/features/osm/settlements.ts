@@ -1,7 +1,6 @@
 import { distanceM, toLngLat, type LngLat, type Point } from '@carpool/rules/geo';
 import { projectOnSegment } from '@carpool/rules/line';
 import { nameKey } from '@carpool/rules/names';
-import { PointIndex } from '@carpool/rules/point-index';
 import { boundsOf, containsPoint } from '@carpool/rules/polygon';
 import Flatbush from 'flatbush';
 import { toDegrees } from './geometry';
@@ -21,6 +20,8 @@ const LEAST_RADIUS_M = new Map([
 /** Low for a town, which errs towards the lower limit. */
 const PEOPLE_PER_M2 = 2500 / 1e6;
 const MOST_RADIUS_M = 15_000;
+/** Towns outgrow their last census, so one reaches on to neighbourhoods a little further out. */
+const MOST_GROWTH = 1.3;
 /** How far beyond a mapped area is still "near". */
 const MARGIN_M = 150;
 /** Below this, housing is one farm. Above that, a town's outline is its whole commune. */
@@ -38,7 +39,7 @@ export function radiusOf(tags: Tags): number {
 export const isTown = ({ tags }: Pick<Site, 'tags'>): boolean =>
   tags.place === 'city' || tags.place === 'town';
 
-/** The land inside some rings or within reach of them. A ring may be one point, or a segment. */
+/** The land inside some rings or within reach of them. A ring may be a single point. */
 interface Patch {
   rings: LngLat[][];
   reachM: number;
@@ -84,14 +85,13 @@ export function builtUpTest(sites: Site[]): (point: Point) => boolean {
         : nameKey(tags.name ?? '') === nameKey(site.tags.name ?? ''),
     );
   const guessed = sites.filter((site) => radiusOf(site.tags) > 0 && !isOutlined(site));
-  const towns = new PointIndex(guessed.filter(isTown), (town) => town);
-
+  const neighbourhoods = sites.filter(({ tags }) => localityKindOf(tags) === 'neighbourhood');
   const discs = guessed.map((site): Patch => {
-    // A town is taken to be built all the way out to its neighbourhoods.
-    const town =
-      localityKindOf(site.tags) === 'neighbourhood' &&
-      towns.nearest(site, 3).find((near) => distanceM(near, site) <= 2 * radiusOf(near.tags));
-    return { rings: [(town ? [site, town] : [site]).map(toLngLat)], reachM: radiusOf(site.tags) };
+    const radiusM = radiusOf(site.tags);
+    const outskirtsM = (isTown(site) ? neighbourhoods : [])
+      .map((neighbourhood) => distanceM(site, neighbourhood))
+      .filter((metres) => metres <= MOST_GROWTH * radiusM);
+    return { rings: [[toLngLat(site)]], reachM: Math.max(radiusM, ...outskirtsM) };
   });
   const guessedAt = indexPatches(discs);
   return (point) => guessedAt(point).length > 0 || mappedAt(point).length > 0;

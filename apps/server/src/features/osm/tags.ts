@@ -48,8 +48,8 @@ export type RoadClass = 'major' | 'main' | 'link' | 'street' | 'track';
 
 const ROAD_CLASSES = new Map(
   Object.entries<string[]>({
-    major: ['motorway', 'trunk'],
-    main: ['primary', 'secondary'],
+    major: ['motorway', 'trunk', 'primary'],
+    main: ['secondary'],
     link: ['tertiary'],
     street: ['unclassified', 'residential', 'living_street', 'road'],
     track: ['service', 'track'],

@@ -1,10 +1,10 @@
 import { countryAt } from '@carpool/geodata/country-at';
 import type { Country } from '@carpool/rules/country';
 import { distanceM, toPoint, type LngLat, type Point } from '@carpool/rules/geo';
+import { simplifyLine } from '../../platform/simplify';
 import type { ImportedZone } from '../zones/service';
 import { chainBy } from './chains';
 import type { Way } from './extract';
-import { simplifyLine } from './geometry';
 import { OPEN_ROAD_LIMIT_KMH, postedLimitOf, TOWN_LIMIT_KMH } from './limits';
 import { roadClassOf } from './tags';
 

@@ -1,8 +1,11 @@
 import type { RouteQuery } from '@carpool/contract/routing/schemas';
-import { distanceM, toLngLat, toPoint } from '@carpool/rules/geo';
+import { distanceM, toLngLat, toPoint, type LngLat } from '@carpool/rules/geo';
 import { decodePolyline } from '@carpool/rules/polyline';
 import { straightRoute, type Route } from '@carpool/rules/route';
+import type { RouteStep } from '@carpool/rules/route-step';
+import { KMH_PER_MS } from '@carpool/rules/speed';
 import type { Actor } from '@valhallajs/valhallajs';
+import { simplifyLine } from '../../platform/simplify';
 import { toSteps, type ValhallaManoeuvre } from './steps';
 import { estimateDurationS, TRAFFIC_FACTOR } from './travel-time';
 
@@ -12,7 +15,9 @@ const NEARBY_M = 5000;
 const EITHER_ROAD_M = 40;
 /** A destination this far from the road gets a last straight stretch, so that arriving is true. */
 const OFF_ROAD_M = 100;
-const OFF_ROAD_MS = 30 / 3.6;
+const OFF_ROAD_MS = 30 / KMH_PER_MS;
+/** Less than a lane, yet it halves the vertices. */
+const TOLERANCE_M = 2;
 
 interface Leg {
   shape: string;
@@ -43,11 +48,28 @@ async function askValhalla(actor: Actor, query: RouteQuery): Promise<Leg | undef
   }
 }
 
+/** Thins the shape between manoeuvres, so that each of them keeps its vertex. */
+function thinned(shape: LngLat[], steps: RouteStep[]): { geometry: LngLat[]; steps: RouteStep[] } {
+  const geometry = shape.slice(0, 1);
+  let reached = 0;
+  const extendTo = (index: number): number => {
+    geometry.push(...simplifyLine(shape.slice(reached, index + 1), TOLERANCE_M).slice(1));
+    reached = index;
+    return geometry.length - 1;
+  };
+  const moved = steps.map((step) => ({
+    ...step,
+    geometryIndex: extendTo(step.manoeuvre === 'arrive' ? shape.length - 1 : step.geometryIndex),
+  }));
+  extendTo(shape.length - 1);
+  return { geometry, steps: moved };
+}
+
 export async function roadRoute(actor: Actor, query: RouteQuery): Promise<Route | undefined> {
   const { from, to, via = [] } = query;
   const leg = await askValhalla(actor, query);
-  const geometry = decodePolyline(leg?.shape ?? '', 6);
-  const [first, last] = [geometry[0], geometry.at(-1)];
+  const shape = decodePolyline(leg?.shape ?? '', 6);
+  const [first, last] = [shape[0], shape.at(-1)];
   if (!leg || !first || !last) return undefined;
 
   const points = [from, ...via, to];
@@ -55,18 +77,15 @@ export async function roadRoute(actor: Actor, query: RouteQuery): Promise<Route 
   const gapsM = distanceM(from, toPoint(first)) + endGapM;
   // The way to the road and back is as long as the journey: the road is no help.
   if (gapsM >= straightRoute(points).distanceM) return undefined;
-  if (endGapM > OFF_ROAD_M) geometry.push(toLngLat(to));
+  if (endGapM > OFF_ROAD_M) shape.push(toLngLat(to));
 
   const totalM = Math.round(leg.summary.length * 1000 + gapsM);
-  const route: Route = {
+  const { geometry, steps } = thinned(shape, toSteps(leg.maneuvers ?? [], TRAFFIC_FACTOR));
+  return {
     kind: 'road',
     distanceM: totalM,
     durationS: estimateDurationS(leg.summary.time + gapsM / OFF_ROAD_MS, totalM, points),
     geometry,
+    ...(query.steps && { steps }),
   };
-  if (!query.steps) return route;
-  const steps = toSteps(leg.maneuvers ?? [], TRAFFIC_FACTOR).map((step) =>
-    step.manoeuvre === 'arrive' ? { ...step, geometryIndex: geometry.length - 1 } : step,
-  );
-  return { ...route, steps };
 }
