@@ -133,3 +133,12 @@ export async function runImport(
   await importOsm(platform, { sources, say: (line) => lines.push(line), ...options });
   return lines.join('\n');
 }
+
+/** The offset at which each block of a PBF file ends. */
+export function blockEnds(file: Buffer): number[] {
+  const starts: number[] = [];
+  for (let at = file.indexOf('OSMData'); at >= 0; at = file.indexOf('OSMData', at + 1)) {
+    starts.push(at - 6);
+  }
+  return [...starts, file.length];
+}

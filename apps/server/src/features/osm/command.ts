@@ -1,13 +1,14 @@
 import { mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Country } from '@carpool/rules/country';
 import { tryLock } from 'fs-native-extensions';
 import { currentEdition } from '../../platform/map-edition';
 import { OperatorError } from '../../platform/operator-error';
 import type { Platform } from '../../platform/platform';
 import { routerVersion } from '../routing/service';
 import { applyImport, type Changes } from './apply';
+import { COUNTRY_NAMES } from './coverage';
 import { finishEdition, hasEdition, removeEditionsBut } from './edition';
+import { releaseMemory } from './memory';
 import { prepareImport, type ImportJob, type Prepared } from './prepare';
 import type { Say } from './progress';
 import { nationalExtracts } from './sources';
@@ -19,8 +20,6 @@ export interface OsmOptions {
   force?: boolean;
   say?: Say;
 }
-
-const COUNTRY_NAMES: Record<Country, string> = { BJ: 'Benin', TG: 'Togo' };
 
 function summarise({ countries, places, roadCount }: Prepared, changes: Changes): string[] {
   const stations = places.filter(({ category }) => category === 'fuel').length;
@@ -39,6 +38,7 @@ function summarise({ countries, places, roadCount }: Prepared, changes: Changes)
 async function run(platform: Platform, job: ImportJob): Promise<void> {
   const { files, store } = platform;
   const prepared = await prepareImport(platform, job);
+  releaseMemory();
   const canRoute = routerVersion() !== undefined;
   if (!canRoute) job.say('Valhalla cannot run on this machine, so routes will be straight lines.');
   if (!hasEdition(files, prepared.editionId)) {

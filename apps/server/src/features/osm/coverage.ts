@@ -3,6 +3,9 @@ import { COUNTRIES, type Country } from '@carpool/rules/country';
 import { toPoint, type Point } from '@carpool/rules/geo';
 import { toVertex, vertexOf, type Extract } from './extract';
 import { toDegrees } from './geometry';
+import { isSite, roadClassOf } from './tags';
+
+export const COUNTRY_NAMES: Record<Country, string> = { BJ: 'Benin', TG: 'Togo' };
 
 /** An extract is cut a little outside its country, and keeps whole any way that crosses the cut. */
 const SPILL = { withinM: 20_000, mostShare: 0.2 };
@@ -15,10 +18,15 @@ function isNearNeighbour({ lat, lng }: Point, country: Country): boolean {
 
 /** The countries that a file describes, as against those that it only spills into. */
 export function countriesCovered({ nodes, ways }: Extract): Country[] {
-  const points = [
-    ...nodes.map(({ x, y }) => toVertex(x, y)),
-    ...ways.map((way) => vertexOf(way, 0)),
-  ].map(toPoint);
+  const sites = nodes.filter(({ tags }) => isSite(tags)).map(({ x, y }) => toPoint(toVertex(x, y)));
+  // A road across the border is in both countries' files, and so tells nothing.
+  const lines = ways.flatMap((way) => {
+    const [start, end] = [toPoint(vertexOf(way, 0)), toPoint(vertexOf(way, way.refs.length - 1))];
+    const tells =
+      (roadClassOf(way.tags) || isSite(way.tags)) && countryAt(start) === countryAt(end);
+    return tells ? start : [];
+  });
+  const points = sites.concat(lines);
   const found = COUNTRIES.map((country) => ({
     country,
     inside: points.filter((point) => countryAt(point) === country),

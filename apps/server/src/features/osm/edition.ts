@@ -11,6 +11,7 @@ import { writeShapes } from '../map/service';
 import { buildRoadTiles, routerVersion } from '../routing/service';
 import { mergeExtracts, type Extract } from './extract';
 import { shapesOf } from './map-shapes';
+import { releaseMemory } from './memory';
 import { networkIn, writeNetwork } from './network';
 import { readExtract } from './read-extract';
 
@@ -42,6 +43,7 @@ export async function draftEdition(files: Files, draft: string, network: Extract
     await writeNetwork(join(draft, NETWORK_FILE), network);
     await pipeline(createReadStream(join(draft, NETWORK_FILE)), hash, { end: false });
   }
+  releaseMemory();
   const id = hash.digest('hex').slice(0, 16);
   if (!hasEdition(files, id)) await writeShapes(draft, shapesOf(network));
   return id;

@@ -10,7 +10,7 @@ const ALWAYS_OPEN = /^24 ?h? ?(\/|sur) ?24 ?h?([ ,-]+(et )?7 ?j? ?(\/|sur) ?7 ?j
 /** Hours are kept by weekday, which has no room for public and school holidays. */
 const withoutHolidays = (value: string): string =>
   value
-    .replace(/\b[PS]H\s*,\s*|\s*,\s*[PS]H\b(?!\s*(off|closed))/g, '')
+    .replace(/\b[PS]H\s*,\s*|(?<=Mo|Tu|We|Th|Fr|Sa|Su)\s*,\s*[PS]H\b/g, '')
     .replace(/(^|[;,])\s*[PS]H\b[^;]*/g, '')
     .replace(/^\s*;/, '');
 

@@ -10,6 +10,7 @@ import { countriesCovered } from './coverage';
 import { draftEdition, mergeNetwork } from './edition';
 import { mergeExtracts, type Extract } from './extract';
 import { localitiesOf } from './localities';
+import { releaseMemory } from './memory';
 import { ExtractError } from './pbf/elements';
 import { placesOf } from './places';
 import { progressOf, type Say } from './progress';
@@ -48,8 +49,8 @@ async function readSource(
     const extract = await readExtract(path, progressOf(job.say, `Reading ${source}`));
     if (extract.looksCut && !job.force) {
       throw new ExtractError(
-        'seems cut short, since many of its nodes belong to no way; download it again, or add ' +
-          '--force if it was filtered that way',
+        'seems cut short, since many of its nodes belong to no way; download it again, or if it was ' +
+          'filtered that way run "carpool import osm" with --force',
       );
     }
     const countries = countriesCovered(extract);
@@ -73,6 +74,7 @@ export async function prepareImport(
   const isCovered = ({ country }: { country: Country }): boolean => countries.includes(country);
   const extract = mergeExtracts(read);
 
+  releaseMemory();
   job.say('Finding places and speed limits…');
   const sites = sitesOf(extract).filter(isCovered);
   const isRoad = ({ tags }: Extract['ways'][number]): boolean => Boolean(roadClassOf(tags));

@@ -1,4 +1,5 @@
 import type { Extract, Way } from './extract';
+import { IdFilter } from './id-filter';
 import { NodeTable } from './node-table';
 import { blocksBackwards } from './pbf/blocks';
 import { decodeBlock, type Visitor } from './pbf/decode';
@@ -7,18 +8,6 @@ import { isKeptArea, isOnRoad, isSite, isTurnRestriction, roadClassOf, TELLING_K
 
 /** Maps do hold a few stray nodes, left by failed uploads. */
 const STRAYS_TOLERATED = { count: 20, share: 0.01 };
-
-/** A set of ids in a fixed 32 MB. It may claim an id that it was not given, but never loses one. */
-class IdFilter {
-  private readonly bits = new Uint8Array(2 ** 25);
-  add(id: number): void {
-    const at = (id >>> 3) % this.bits.length;
-    this.bits[at] = (this.bits[at] ?? 0) | (1 << (id & 7));
-  }
-  has(id: number): boolean {
-    return ((this.bits[(id >>> 3) % this.bits.length] ?? 0) & (1 << (id & 7))) !== 0;
-  }
-}
 
 /** A way clipped at the extract's edge lacks nodes; its longest unbroken part is kept. */
 function locate({ id, refs, tags }: OsmWay, table: NodeTable): Way {

@@ -32,10 +32,6 @@ describe.skipIf(!hasRealData)('the real extract of Benin and Togo', () => {
       page = await server.api.syncZones({ query: { cursor: page?.cursor } });
       zones.push(...page.items.map(unpackZone));
     }
-      zones.length,
-      zones.reduce((n, z) => n + z.geometry.coordinates.length, 0),
-      (await (await import('node:http')).default) && 0,
-    );
   });
 
   test('gives 352 fuel stations, and the nearest are those that a brute-force search finds', async () => {

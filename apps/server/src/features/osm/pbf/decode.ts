@@ -111,14 +111,21 @@ function openBlock(bytes: Uint8Array, wanted: ReadonlySet<string>): Block & { gr
     // PostgreSQL cannot store a zero byte.
     return (strings[index] ??= table.readString().replaceAll('\0', ''));
   };
+  // Most streets have the very same tags, and share one object.
+  const alike = new Map<string, Tags>();
   return {
     pbf,
     groups,
     string,
-    tagsOf: (keys, values) =>
-      keys.some((key) => wanted.has(string(key)))
-        ? Object.fromEntries(keys.map((key, i) => [string(key), string(values[i])]))
-        : undefined,
+    tagsOf(keys, values) {
+      if (!keys.some((key) => wanted.has(string(key)))) return undefined;
+      const signature = `${keys.join()} ${values.join()}`;
+      const tags =
+        alike.get(signature) ??
+        Object.fromEntries(keys.map((key, i) => [string(key), string(values[i])]));
+      alike.set(signature, tags);
+      return tags;
+    },
     toX: (stored) => Math.round((lngOffset + granularity * stored) / NANODEGREES_PER_UNIT),
     toY: (stored) => Math.round((latOffset + granularity * stored) / NANODEGREES_PER_UNIT),
   };

@@ -1,4 +1,4 @@
-export type Tags = Record<string, string | undefined>;
+export type Tags = Readonly<Record<string, string | undefined>>;
 
 /** Coordinates are whole numbers of ten-millionths of a degree, as OpenStreetMap keeps them. */
 export const UNITS_PER_DEGREE = 1e7;
