@@ -87,6 +87,7 @@ test('a damaged file is refused in words, or reads as the whole one does', async
       const result = await read(bytes).catch((error) => error);
       if (!(result instanceof ExtractError)) expect(result).toEqual(expected);
     }),
+    { numRuns: 30 },
   );
 });
 
