@@ -11,6 +11,17 @@ const NEUTRAL = 'rgb(30, 26, 23)';
 /** In units of about 11 m, from a spot in open country. */
 const at = (east: number, north: number): LngLat => [2.2 + east / 10_000, 8 + north / 10_000];
 
+/** Runs in the page, which saves its copy a moment after it changes. */
+function storedZones() {
+  return new Promise((resolve) => {
+    const opening = indexedDB.open('keyval-store');
+    opening.onsuccess = () => {
+      const read = opening.result.transaction('keyval').objectStore('keyval').get('copy-zones');
+      read.onsuccess = () => resolve(read.result ?? '');
+    };
+  });
+}
+
 test('check 4: at 70 in a 50 the bubble turns red and alerts once', async ({ device, server }) => {
   const page = await device();
   const car = await inVehicle(page);
@@ -74,6 +85,7 @@ test('check 4: at 70 in a 50 the bubble turns red and alerts once', async ({ dev
       await expect(car.bubble).toContainText('90', { timeout: 500 });
     }).toPass();
     await car.stop();
+    await expect.poll(() => page.evaluate(storedZones)).toContain('"limitKmh":90');
     await readyForOffline(page);
     await page.context().setOffline(true);
     await page.goto('/app/');

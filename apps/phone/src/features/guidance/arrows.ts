@@ -1,6 +1,5 @@
 import type { Manoeuvre } from '@carpool/rules/route-step';
 import type { IconSource } from '../../ui/icon';
-import { circle } from '../../ui/paths';
 
 const AHEAD = { path: 'M12 21V3.5M6 9l6-6 6 6' };
 
@@ -17,6 +16,11 @@ export const ARROWS: Record<Manoeuvre, IconSource> = {
   keep_left: { path: 'M13 21v-8L4.5 4.5M4 10.5V4h6.5M16.5 9.5L20 6' },
   keep_right: { path: 'M11 21v-8l8.5-8.5M20 10.5V4h-6.5M7.5 9.5L4 6' },
   u_turn: { path: 'M19 21V9a5.5 5.5 0 0 0-11 0v9M3 13.5l5 5 5-5' },
-  roundabout: { path: circle(10, 12.5, 4.5) + 'M10 17v5M13.5 9L20 2.5M14.5 2.5H20V8' },
+  roundabout: {
+    path:
+      'M19.5 9.3A8 8 0 0 0 10.6 4.1M13.6 1.5L10.6 4.1 13.2 7.1' +
+      'M5.9 6.9A8 8 0 0 0 5.9 17.1M2.1 15.8L5.9 17.1 7.2 13.4' +
+      'M10.6 19.9A8 8 0 0 0 19.5 14.7M20.3 18.7L19.5 14.7 15.6 15.5',
+  },
   arrive: 'flag',
 };

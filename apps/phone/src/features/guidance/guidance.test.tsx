@@ -143,3 +143,27 @@ test('a link with no destination says so', async () => {
   await renderApp('Guidance', { params: { lat: 'north', lng: '', label: '' } });
   expect(await screen.findByText('This link has no destination')).toBeTruthy();
 });
+
+test('a simulated drive is guided to its end with no location at all', async () => {
+  phoneLocation.permission = 'denied';
+  const serviceInfo = () => ({
+    version: '0.1.0',
+    demo: true,
+    publicUrl: null,
+    mapStyleUrl: null,
+    socialLinks: [],
+    sampleAccounts: [],
+  });
+  const short = road([at(0, 0), at(2, 0), at(2, 1)], { manoeuvre: 'left' });
+  await renderApp('SimulatedDrive', { server: { serviceInfo, ...answer(short) } });
+  await screen.findByText('Start the drive');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await press('Start the drive');
+  await screen.findByText('Turn left');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByLabelText(/^Slow down, Speed 70 km\/h/)).toBeTruthy();
+  await act(() => jest.advanceTimersByTimeAsync(25_000));
+  expect(screen.getByText('You have arrived')).toBeTruthy();
+  expect(screen.getByLabelText(/^Speed 0 km\/h/)).toBeTruthy();
+  expect(locationModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});

@@ -20,6 +20,9 @@ function vehicleOf({ reading, plan, progress }: JourneyState): Vehicle | undefin
 }
 
 function cameraFor({ plan, progress }: JourneyState, vehicle: Vehicle): Camera {
+  if (plan?.route.kind === 'straight' && vehicle.heading === undefined) {
+    return { kind: 'fit', points: [vehicle, pointAlong(plan.line, plan.line.lengthM)] };
+  }
   const adrift = progress.status === 'joining' || progress.status === 'off_course';
   return plan && adrift
     ? { kind: 'fit', points: [vehicle, pointAlong(plan.line, progress.alongM)] }

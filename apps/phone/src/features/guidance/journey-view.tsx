@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useServiceInfo } from '../../api/service-info';
 import { common } from '../../i18n/words';
 import { openInMapsApp } from '../../platform/maps-app';
@@ -10,23 +9,10 @@ import { Screen } from '../../ui/screen';
 import { Notice } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { startDrivingOrExplain, useDrivingMode } from '../driving/queries';
-import { Instruction } from './instruction';
-import { createJourney, type Destination, type Journey } from './journey';
-import { JourneyBar } from './journey-bar';
-import { JourneyMap } from './journey-map';
+import { createJourney, type Destination } from './journey';
+import { Road } from './road';
 import { toggleVoice, useVoice } from './voice';
 import { useT } from './words';
-
-function Road({ journey, destination }: { journey: Journey; destination: Destination }): ReactNode {
-  const state = useStore(journey.store);
-  return (
-    <>
-      <Instruction state={state} />
-      <JourneyMap state={state} destination={destination} />
-      <JourneyBar state={state} destination={destination} />
-    </>
-  );
-}
 
 export function JourneyView({ destination }: { destination: Destination }): ReactNode {
   const t = useT();
