@@ -4,7 +4,6 @@ import type { MapTables } from './map';
 import type { DriversTables } from './drivers';
 import type { NotificationsTables } from './notifications';
 import type { CarpoolTables } from './carpool';
-import type { OfficeTables } from './office';
 
 /** The tables as queries see them: camelCase names, and timestamps as ISO strings. */
 export type Tables = AccountsTables &
@@ -12,5 +11,4 @@ export type Tables = AccountsTables &
   MapTables &
   DriversTables &
   NotificationsTables &
-  CarpoolTables &
-  OfficeTables;
+  CarpoolTables;

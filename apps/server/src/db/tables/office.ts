@@ -1,1 +1,0 @@
-export type OfficeTables = Record<never, never>;
