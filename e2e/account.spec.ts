@@ -120,7 +120,7 @@ test('an account hears its news, keeps it offline, and leaves nothing once delet
   await test.step('language and theme are remembered', async () => {
     await button(page, 'Retour').click();
     await button(page, 'Réglages').click();
-    await page.getByRole('radio', { name: 'Sombre' }).click();
+    await page.getByRole('radio', { name: 'Sombre' }).press('Space');
     await page.getByRole('radio', { name: 'English' }).click();
     await page.reload();
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();

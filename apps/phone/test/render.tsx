@@ -2,6 +2,7 @@ import type { User } from '@carpool/contract/accounts/schemas';
 import type { ServerMessage } from '@carpool/contract/live';
 import type { Language } from '@carpool/rules/language';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import * as Burnt from 'burnt';
 import type { ComponentType, ReactElement } from 'react';
@@ -82,6 +83,9 @@ export const setOnline = (connected: boolean) =>
 export const pushLive = (message: ServerMessage) => act(async () => openSocket()!.push(message));
 
 export const toasts = () => jest.mocked(Burnt.toast).mock.calls.map(([{ title }]) => title);
+
+// Its usual timer would re-render screens after `settle` has returned.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // Timers for collecting unused queries would keep Jest from exiting.
 const defaults = queryClient.getDefaultOptions();

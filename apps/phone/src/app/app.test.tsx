@@ -2,11 +2,12 @@ import type { Notification } from '@carpool/contract/notifications/schemas';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Push from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Linking, Platform } from 'react-native';
 import {
   aUser,
   pushLive,
   renderApp,
+  renderPart,
   requests,
   serve,
   setOnline,
@@ -16,6 +17,7 @@ import {
 import { serviceInfo } from '../../test/service-info';
 import { useSession } from '../api/session';
 import { offerPush } from '../features/notifications/queries';
+import { Logo } from '../ui/logo';
 import { navigationRef } from '../ui/navigation';
 import { linking } from './linking';
 
@@ -44,6 +46,18 @@ test('Home leads to places, and shows the Station area once its user is a manage
     name: 'Places',
     params: { category: 'gas' },
   });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with less motion set to %s, the logo swings %d time', async (reduced, swings) => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(reduced);
+  const swing = { start: jest.fn(), stop() {}, reset() {} };
+  const timing = jest.spyOn(Animated, 'timing').mockReturnValue(swing);
+  await renderPart(<Logo height={56} />);
+  timing.mockRestore();
+  expect(swing.start).toHaveBeenCalledTimes(swings);
 });
 
 test.each([`places/${ID}`, `/app/places/${ID}`])('the link %s opens over Home', (path) => {

@@ -9,6 +9,7 @@ import { DrivingOverlay } from '../features/driving/parts';
 import { NotificationsLive } from '../features/notifications/parts';
 import { PlacesSync } from '../features/places/parts';
 import { useLanguage } from '../i18n/language';
+import '../platform/space-key';
 import { applySystemLook } from '../platform/system-look';
 import { makeStyles, shape, useTheme, useThemeChoice } from '../ui/theme';
 import { linking } from './linking';

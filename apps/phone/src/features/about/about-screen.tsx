@@ -22,7 +22,9 @@ export function AboutScreen(): ReactNode {
         <Stack row>
           <Logo height={72} />
           <Stack grow gap="none">
-            <Text variant="display">En Route</Text>
+            <Text variant="display" maxFontSizeMultiplier={1}>
+              En Route
+            </Text>
             <Text variant="label">
               {t('version', { version: Constants.expoConfig?.version ?? '' })}
             </Text>

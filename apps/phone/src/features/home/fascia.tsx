@@ -20,7 +20,13 @@ export function TopStrip(): ReactNode {
   return (
     <View style={[demo ? styles.demo : styles.paint, { paddingTop: useSafeAreaInsets().top }]}>
       {demo && (
-        <Text variant="label" color="onPaint" center style={styles.demoText}>
+        <Text
+          variant="label"
+          color="onPaint"
+          center
+          maxFontSizeMultiplier={1.3}
+          style={styles.demoText}
+        >
           {t('demo')}
         </Text>
       )}
@@ -43,7 +49,9 @@ export function Fascia({ children }: { children: ReactNode }): ReactNode {
               <Text variant="display" role="heading" maxFontSizeMultiplier={1} style={styles.name}>
                 En Route
               </Text>
-              <Text variant="label">{t('countries')}</Text>
+              <Text variant="label" maxFontSizeMultiplier={1}>
+                {t('countries')}
+              </Text>
             </Stack>
             <NotificationsBell />
             <IconButton

@@ -47,7 +47,6 @@ export function Hub(): ReactNode {
           />
         ))}
       </Stack>
-      <DrivingToggle />
       <SignTile
         label={t('carpool')}
         hint={t('carpoolHint')}
@@ -55,6 +54,7 @@ export function Hub(): ReactNode {
         paint="lagoon"
         onPress={() => navigation.navigate('CarpoolSearch')}
       />
+      <DrivingToggle />
       <Tile
         label={t('iDrive')}
         hint={t('iDriveHint')}

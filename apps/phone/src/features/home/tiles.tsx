@@ -15,6 +15,7 @@ interface TileProps {
 }
 
 const NARROW_WIDTH = 350;
+const LARGE_TEXT = 1.25;
 
 /** A painted sign with a picture, for the two things that most people come for. */
 export function SignTile({
@@ -24,14 +25,19 @@ export function SignTile({
   ...board
 }: TileProps & { hint: string; picture: Picture }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  // Large text needs the room more than the picture does.
+  const height = fontScale >= LARGE_TEXT ? 0 : width < NARROW_WIDTH ? 72 : 88;
   return (
     <PressableBoard label={label} accessibilityHint={hint} flush faceStyle={styles.sign} {...board}>
-      <Stack grow gap="xs" style={styles.signWords}>
-        <Text variant="sign">{label}</Text>
-        <Text variant="caption">{hint}</Text>
-      </Stack>
-      {/* Large text needs the room more than the picture does. */}
-      {fontScale < 1.25 && <Drawing picture={picture} height={width < NARROW_WIDTH ? 72 : 88} />}
+      {height > 0 && (
+        <Stack style={styles.picture}>
+          <Drawing picture={picture} height={height} />
+        </Stack>
+      )}
+      <Text variant="sign">{label}</Text>
+      <Text variant="caption" style={{ marginRight: (height * picture.width) / picture.height }}>
+        {hint}
+      </Text>
     </PressableBoard>
   );
 }
@@ -81,13 +87,19 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  sign: { flexDirection: 'row', alignItems: 'flex-end', minHeight: 100, paddingRight: space.sm },
-  signWords: { alignSelf: 'center', paddingLeft: space.lg, paddingVertical: space.md },
+  sign: {
+    minHeight: 100,
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.md,
+    paddingLeft: space.lg,
+  },
+  picture: { position: 'absolute', right: space.sm, bottom: 0 },
   chip: { flexGrow: 1, minWidth: '21%' },
   chipFace: {
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: 0,
+    paddingHorizontal: space.xs,
     paddingTop: 10,
     paddingBottom: 6,
   },

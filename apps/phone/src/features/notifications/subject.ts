@@ -10,7 +10,7 @@ export function openSubject(notification: Notification): void {
   } else if ('placeId' in notification) {
     navigationRef.navigate('PlaceDetail', { id: notification.placeId });
   } else if (notification.kind === 'rate_trip') {
-    navigationRef.navigate('MyBookings');
+    navigationRef.navigate('MyBookings', { when: 'past' });
   } else if ('tripId' in notification) {
     const screen = notification.role === 'driver' ? 'DriverTrip' : 'TripDetail';
     navigationRef.navigate(screen, { id: notification.tripId });
