@@ -1,9 +1,13 @@
 import type { Booking, TripBooking } from '@carpool/contract/carpool/schemas';
-import { actionProblem, isActive, isAgreed } from '@carpool/rules/carpool/booking';
+import {
+  actionProblem,
+  canReportNoShow,
+  contactIsVisible,
+  isActive,
+} from '@carpool/rules/carpool/booking';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import { useFormat } from '../../i18n/format';
-import { Badge } from '../../ui/badge';
 import { Board } from '../../ui/board';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
@@ -22,7 +26,7 @@ import { ReportLink } from './report-link';
 import { useTripWords } from './shared-words';
 import { StarPicker, Stars } from './stars';
 import { Timeline } from './timeline';
-import { endsOf } from './trip-points';
+import { describeVehicle, endsOf } from './trip-points';
 import { useT } from './words';
 
 interface BookingProps {
@@ -89,8 +93,13 @@ export function BookingCard({
   const t = useT();
   const shared = useTripWords();
   const format = useFormat();
-  const { status, reason, seats, plate } = booking;
-  const { vehicle } = trip;
+  const { status, reason, seats } = booking;
+  // The driver's note is about the origin, which a passenger on the way never sees.
+  const spot = (!booking.pickup && trip.meetingPoint) || t('agreeSpot');
+  const nowMs = useNow();
+  const disclosed = contactIsVisible(status, trip.departAt, nowMs) ? booking : undefined;
+  const plate = disclosed?.plate;
+  const reportable = !onOpen || canReportNoShow(status, trip.departAt, nowMs);
   const ends = endsOf(trip, booking);
   const note = reason ?? (status === 'pending' && 'waiting');
   const cost = `${shared('seats', { count: seats })} · ${format.money(seats * trip.priceXof)}`;
@@ -104,23 +113,16 @@ export function BookingCard({
         </Text>
       )}
       <Rule />
-      <Person name={booking.contact?.name ?? trip.driver.firstName} rating={trip.driver} />
+      <Person name={disclosed?.contact?.name ?? trip.driver.firstName} rating={trip.driver} />
       <Contact trip={trip} booking={booking} />
-      {status === 'accepted' && !!trip.meetingPoint && !booking.pickup && (
-        <Fact icon="pin" label={shared('meetingPoint')} text={trip.meetingPoint} />
-      )}
-      {isAgreed(status) && (
-        <Fact icon="car" text={`${vehicle.make} ${vehicle.model} · ${vehicle.colour}`} />
-      )}
-      {!!plate && <Badge tone="notice" label={t('plate', { plate })} />}
+      {status === 'accepted' && <Fact icon="pin" label={shared('meetingPoint')} text={spot} />}
+      {!!plate && <Fact icon="car" label={describeVehicle(trip)} text={t('plate', { plate })} />}
       {isActive(status) && <Fact icon="cash" label={t('cash')} text={cost} />}
       {status === 'completed' && trip.driverId && <Rating booking={booking} />}
       <Stack row wrap gap="none" justify="space-between">
         {onOpen && <Button variant="link" label={t('seeTrip')} onPress={onOpen} />}
         <CancelLink booking={booking} trip={trip} />
-        {trip.driverId && (isAgreed(status) || !onOpen) && (
-          <ReportLink trip={trip} booking={booking} />
-        )}
+        {trip.driverId && reportable && <ReportLink trip={trip} booking={booking} />}
       </Stack>
     </Board>
   );

@@ -9,6 +9,7 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { offerPush } from '../notifications/queries';
 import { ensureSignedIn } from '../sign-in/parts';
@@ -49,7 +50,7 @@ export function NoTrips({ search, otherDays = [], onChange }: NoTripsProps): Rea
   const t = useT();
   const format = useFormat();
   return (
-    <Stack gap="lg">
+    <Stack gap="lg" style={{ paddingTop: space.md }}>
       <Stack gap="xs" aria-live="polite">
         <Text variant="figure">{t('noTrips')}</Text>
         <Text color="textMuted">{t('noTripsBody')}</Text>

@@ -1,5 +1,11 @@
 import type { BookingInput } from '@carpool/contract/carpool/inputs';
-import type { Booking, Review, TripAlert, TripResults } from '@carpool/contract/carpool/schemas';
+import type {
+  Booking,
+  Review,
+  Trip,
+  TripAlert,
+  TripResults,
+} from '@carpool/contract/carpool/schemas';
 import { MAX_TOPICS } from '@carpool/contract/live';
 import { toQueryPoint, type List } from '@carpool/contract/shapes';
 import {
@@ -59,10 +65,10 @@ export function useBook(tripId: string): UseMutationResult<Booking, Error, Booki
     const headers = keyFor(body);
     const booking = await api.createBooking({ params: { id: tripId }, headers, body });
     // The connection may not last until the refetch.
-    queryClient.setQueryData<object>(keys.trip(tripId), (trip) => ({
-      ...trip,
-      myBooking: booking,
-    }));
+    queryClient.setQueryData<Trip>(
+      keys.trip(tripId),
+      (trip) => trip && { ...trip, myBooking: booking },
+    );
     return booking;
   });
 }

@@ -37,6 +37,11 @@ function optionOf({ name, city, countryCode, lat, lng, kind }: SearchEntry): Opt
   return { point: { label, lat, lng, country: countryCode }, icon };
 }
 
+const MAIN_CITIES = 'Cotonou Lomé Abomey-Calavi Porto-Novo Parakou Bohicon Sokodé Kara Kpalimé'
+  .split(' ')
+  .flatMap((city) => BUNDLED_LOCALITIES.find(({ name }) => name === city) ?? [])
+  .map(optionOf);
+
 function useUsualPlaces(suggestions: LocatedPoint[] | undefined): Option[] {
   const { journeys } = useRecent();
   if (suggestions) return suggestions.map((point) => ({ point, icon: 'route' }));
@@ -44,7 +49,7 @@ function useUsualPlaces(suggestions: LocatedPoint[] | undefined): Option[] {
     ...journeys
       .flatMap(({ from, to }) => [from, to])
       .map((point): Option => ({ point, icon: 'clock' })),
-    ...BUNDLED_LOCALITIES.filter(({ kind }) => kind === 'city').map(optionOf),
+    ...MAIN_CITIES,
   ];
   const labels = all.map(({ point }) => point.label);
   return all.filter(({ point }, index) => labels.indexOf(point.label) === index);

@@ -31,7 +31,10 @@ export function RouteMap({ route, points, pickups = [] }: RouteMapProps): ReactN
       if (index === last) return { ...point, icon: 'flag', tone: 'coral' } as const;
       return { ...point, text: String(index), tone: 'board' } as const;
     }),
-  ].map((pin, index) => ({ ...pin, id: String(index) }));
+  ]
+    .map((pin, index) => ({ ...pin, id: String(index) }))
+    // Later pins are drawn on top, and a nearby stop must not hide an end.
+    .sort((a, b) => Number('icon' in a) - Number('icon' in b));
   return (
     <Board flush>
       <MapView

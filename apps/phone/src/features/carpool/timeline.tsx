@@ -10,7 +10,7 @@ import { crossesBorder } from './trip-points';
 
 export type Moment = Pick<TimedPoint, 'label' | 'at' | 'country'> & { note?: string };
 
-const TIME_WIDTH = 66;
+const TIME_WIDTH = 74;
 
 const dateOf = ({ at, country }: Moment): string => wallClock(Date.parse(at), country).date;
 
@@ -33,10 +33,10 @@ export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[]
               variant={index === 0 ? 'figure' : 'title'}
               color={index === 0 ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={1.3}
-              style={[styles.time, { minWidth: width }]}
+              style={[styles.time, index === 0 && styles.first, { minWidth: width }]}
             >
               {/* Only the departure is a promise; every later time is an estimate. */}
-              {index > 0 && '~'}
+              {Date.parse(at) !== Date.parse(trip.departAt) && '~'}
               {format.time(at, country)}
             </Text>
             <View style={styles.rail}>
@@ -60,6 +60,7 @@ export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[]
 
 const useStyles = makeStyles((colors) => ({
   time: { lineHeight: 24, textAlign: 'right' },
+  first: { fontSize: 19 },
   rail: { width: 14, alignItems: 'center', paddingTop: 5 },
   line: {
     position: 'absolute',

@@ -1,13 +1,15 @@
 import type { FoundTrip } from '@carpool/contract/carpool/schemas';
+import { NEAR_M } from '@carpool/rules/carpool/match';
 import type { NamedPoint } from '@carpool/rules/carpool/trip';
 import { wallClock } from '@carpool/rules/country';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { PressableBoard } from '../../ui/board';
-import { Rule, Stack } from '../../ui/stack';
+import { Rule } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Person } from './person';
+import { Price } from './price';
 import { WORTH_TELLING_M } from './ride';
 import type { Search } from './search-params';
 import { useTripWords } from './shared-words';
@@ -30,7 +32,8 @@ export function TripCard({ trip, search, onPress }: TripCardProps): ReactNode {
     const gap = meeting.label
       ? t('gap', { distance, place: wanted.label })
       : t('passesBy', { distance });
-    const note = meeting.gapM >= WORTH_TELLING_M ? gap : undefined;
+    const elsewhere = meeting.label !== wanted.label || meeting.gapM >= NEAR_M.min;
+    const note = elsewhere && meeting.gapM >= WORTH_TELLING_M ? gap : undefined;
     return { ...meeting, label: meeting.label ?? wanted.label, note };
   }
 
@@ -55,14 +58,7 @@ export function TripCard({ trip, search, onPress }: TripCardProps): ReactNode {
       <Person
         name={trip.driver.firstName}
         rating={trip.driver}
-        after={
-          <Stack gap="none" align="flex-end">
-            <Text variant="figure">{format.money(trip.priceXof)}</Text>
-            <Text variant="caption" color="textMuted">
-              {shared('seatsLeft', { count: trip.seatsLeft })}
-            </Text>
-          </Stack>
-        }
+        after={<Price xof={trip.priceXof} note={shared('seatsLeft', { count: trip.seatsLeft })} />}
       />
     </PressableBoard>
   );

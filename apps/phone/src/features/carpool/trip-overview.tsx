@@ -2,24 +2,23 @@ import type { Trip } from '@carpool/contract/carpool/schemas';
 import { isActive } from '@carpool/rules/carpool/booking';
 import { decodePolyline } from '@carpool/rules/polyline';
 import { useMemo, type ReactNode } from 'react';
-import { useFormat } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { Board } from '../../ui/board';
-import { Rule, Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
+import { Rule } from '../../ui/stack';
 import { DayLine } from './day-line';
 import { Fact } from './fact';
+import { Person } from './person';
+import { Price } from './price';
 import { RouteMap } from './route-map';
 import { useTripWords } from './shared-words';
 import { Timeline } from './timeline';
 import { TripBadge } from './trip-badge';
-import { endsOf, timedPointsOf } from './trip-points';
+import { describeVehicle, endsOf, timedPointsOf } from './trip-points';
 
 /** A trip as its driver offers it. `children` go between its facts and its map. */
 export function TripOverview({ trip, children }: { trip: Trip; children?: ReactNode }): ReactNode {
   const t = useTripWords();
-  const format = useFormat();
-  const { polyline, routeKind: kind, distanceKm, durationMin, vehicle } = trip;
+  const { polyline, routeKind: kind, distanceKm, durationMin } = trip;
   const route = useMemo(
     () => ({
       kind,
@@ -38,16 +37,17 @@ export function TripOverview({ trip, children }: { trip: Trip; children?: ReactN
       <Board>
         <DayLine start={endsOf(trip)[0]} badge={<TripBadge trip={trip} />} />
         <Timeline trip={trip} points={points} />
-        <Rule />
         {!!trip.meetingPoint && (
           <Fact icon="pin" label={t('meetingPoint')} text={trip.meetingPoint} />
         )}
-        <Fact icon="car" text={`${vehicle.make} ${vehicle.model} · ${vehicle.colour}`} />
-        <Stack row wrap gap="sm">
-          <Text variant="figure">{format.money(trip.priceXof)}</Text>
-          <Text color="textMuted">{t('perSeat')}</Text>
-          {trip.sample && <Badge tone="notice" label={t('sample')} />}
-        </Stack>
+        <Fact icon="car" text={describeVehicle(trip)} />
+        <Rule />
+        <Person
+          name={trip.driver.firstName}
+          rating={trip.driver}
+          after={<Price xof={trip.priceXof} note={t('perSeat')} />}
+        />
+        {trip.sample && <Badge tone="notice" label={t('sample')} />}
       </Board>
       {children}
       <RouteMap route={route} points={points} pickups={pickups} />

@@ -25,6 +25,9 @@ export function timedPointsOf(trip: TripSummary): TimedPoint[] {
 export const crossesBorder = (trip: TripSummary): boolean =>
   timedPointsOf(trip).some(({ country }) => country !== trip.fromCountry);
 
+export const describeVehicle = ({ vehicle }: TripSummary): string =>
+  `${vehicle.make} ${vehicle.model} · ${vehicle.colour}`;
+
 /** `07:00`, or `07:00 (Benin time)` on a trip that changes zone. */
 export function timeAt(
   { at, country }: Pick<TimedPoint, 'at' | 'country'>,

@@ -5,7 +5,6 @@ import { closedProblem } from '@carpool/rules/carpool/trip';
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useUser } from '../../api/session';
-import { Board } from '../../ui/board';
 import { Button } from '../../ui/button';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
@@ -13,7 +12,6 @@ import { Loaded } from '../../ui/states';
 import { useNow } from '../../ui/use-now';
 import { BookBar } from './book-bar';
 import { BookingCard } from './booking-card';
-import { Person } from './person';
 import { useTrip } from './queries';
 import { ReportLink } from './report-link';
 import { Reviews } from './reviews';
@@ -83,13 +81,8 @@ function TripDetail({ route: { params }, navigation }: ScreenProps<'TripDetail'>
           <>
             {trip.myBooking && <BookingCard booking={trip.myBooking} trip={trip} />}
             <TripOverview trip={trip}>
-              {!trip.myBooking && (
-                <Board>
-                  <Person name={trip.driver.firstName} rating={trip.driver} />
-                </Board>
-              )}
+              {bookable && <RideFields trip={trip} ride={rideOn(trip, wanted)} onChange={change} />}
             </TripOverview>
-            {bookable && <RideFields trip={trip} ride={rideOn(trip, wanted)} onChange={change} />}
             {trip.driver.ratingCount > 0 && <Reviews tripId={trip.id} />}
             {!mine && !trip.myBooking && <ReportLink trip={trip} />}
           </>

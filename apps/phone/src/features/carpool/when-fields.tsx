@@ -45,7 +45,7 @@ function RangePicker({ value, onChange }: RangePickerProps): ReactNode {
   }
   return (
     <>
-      <Stack row wrap gap="sm">
+      <Stack row wrap gap="sm" style={styles.presets}>
         {PRESETS.map(([name, range]) => (
           <Chip
             key={name}
@@ -118,4 +118,4 @@ export function WhenFields({ value, country, onChange }: WhenFieldsProps): React
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1 }, presets: { rowGap: 0 } });

@@ -105,8 +105,14 @@ export function RequestCard({ trip, request }: RequestProps): ReactNode {
       )}
       {reason && <Text variant="caption">{t(reason)}</Text>}
       <Contact trip={trip} booking={request} />
-      <Answer trip={trip} request={request} />
-      {status !== 'pending' && request.passengerId && <ReportLink trip={trip} booking={request} />}
+      {status === 'pending' ? (
+        <Answer trip={trip} request={request} />
+      ) : (
+        <Stack row wrap gap="none" justify="space-between">
+          <Answer trip={trip} request={request} />
+          {request.passengerId && <ReportLink trip={trip} booking={request} />}
+        </Stack>
+      )}
     </Board>
   );
 }

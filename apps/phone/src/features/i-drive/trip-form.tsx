@@ -68,7 +68,6 @@ export function TripForm({
   const taken = edited ? seatsTaken(edited) : 0;
   const save = useSaveTrips(edited);
   const count = departuresOf(draft).length;
-  const publishLabel = count > 1 ? t('publishMany', { count }) : t('publish');
 
   async function submit(valid: TripDraft): Promise<void> {
     const waiting = edited?.requests.filter(({ status }) => status === 'pending').length;
@@ -94,7 +93,7 @@ export function TripForm({
   return (
     <FormScreen
       title={t(source?.purpose ?? 'newTrip')}
-      submitLabel={edited ? common('save') : publishLabel}
+      submitLabel={edited ? common('save') : t('publishMany', { count })}
       saving={save}
       dirty={formState.isDirty}
       problem={Object.keys(formState.errors).length > 0 ? t('checkFields') : undefined}
