@@ -51,8 +51,8 @@ export async function listDocumentsToReview(
   if (status) query = query.where('status', '=', status);
   if (ownerId) query = query.where('ownerId', '=', ownerId);
   if (after) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('documents.createdAt', 'documents.id'), beyond, tuple(...after)),
+    query = query.where((eb) =>
+      eb(eb.refTuple('documents.createdAt', 'documents.id'), beyond, eb.tuple(...after)),
     );
   }
   const rows = (await query.execute()).map(({ displayName, phone, ...document }) => ({
