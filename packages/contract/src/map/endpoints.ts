@@ -4,7 +4,7 @@ import { syncPage, syncQuery } from '../catalogue';
 import { defineEndpoints } from '../endpoint';
 import { country, lat, lng, queryNumber } from '../shapes';
 
-export const MAP_THEMES = ['light', 'dark'] as const;
+const MAP_THEMES = ['light', 'dark'] as const;
 export type MapTheme = (typeof MAP_THEMES)[number];
 
 /** Closer in, the map enlarges these tiles and fetches nothing more. */
