@@ -141,8 +141,9 @@ export function createSyncedCopy<Item, Data>(
     async sync({ maxAgeMs } = {}) {
       await open();
       if (maxAgeMs === undefined) return run();
-      const ageMs = Date.now() - (useState.getState().syncedAt ?? -Infinity);
-      if (ageMs < 0 || ageMs > maxAgeMs) return running ?? run();
+      const { syncedAt, error } = useState.getState();
+      const ageMs = Date.now() - (syncedAt ?? -Infinity);
+      if (error || ageMs < 0 || ageMs > maxAgeMs) return running ?? run();
     },
     receive(changes) {
       arrivals?.push(changes);

@@ -16,6 +16,8 @@ export type Snap = 'peek' | 'half' | 'full';
 interface MapSheetProps {
   snap: Snap;
   onSnap: (snap: Snap) => void;
+  /** The share of the height that the sheet takes at `half`. */
+  half: number;
   /** Stays uncovered at the top, even when the sheet is full. */
   topGap?: number;
   /** The map beneath, told how much of it is covered. */
@@ -32,7 +34,6 @@ const { useT } = defineCatalogue('map-sheet', {
   fr: { expand: 'Agrandir la liste', collapse: 'Afficher la carte' },
 });
 
-const HALF = 0.56;
 /** A flick carries the sheet on for this long. */
 const FLICK_MS = 200;
 const SLIDE_MS = 180;
@@ -41,7 +42,7 @@ const useNativeDriver = Platform.OS !== 'web';
 
 /** A map with a list over its foot, dragged or tapped between three heights. */
 export function MapSheet(props: MapSheetProps): ReactNode {
-  const { snap, topGap = 0, map, summary, filters, children } = props;
+  const { snap, half, topGap = 0, map, summary, filters, children } = props;
   const styles = useStyles();
   const t = useT();
   const [height, setHeight] = useState(useWindowDimensions().height);
@@ -49,7 +50,7 @@ export function MapSheet(props: MapSheetProps): ReactNode {
   const full = height - topGap;
   const drops: Record<Snap, number> = {
     full: 0,
-    half: Math.max(0, Math.round(full - Math.max(height * HALF, headerHeight))),
+    half: Math.max(0, Math.round(full - Math.max(height * half, headerHeight))),
     peek: Math.max(0, full - headerHeight),
   };
   const drop = drops[snap];

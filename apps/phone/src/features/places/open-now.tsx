@@ -4,8 +4,15 @@ import type { ReactNode } from 'react';
 import { Text } from '../../ui/text';
 import { useT } from './words';
 
+interface OpenNowProps {
+  place: Place;
+  nowMs: number;
+  /** Leaves out the closing time. When a closed place opens is always worth saying. */
+  brief?: boolean;
+}
+
 /** `Open now · closes at 22:00`, by the clocks of the place's own country. */
-export function OpenNow({ place, nowMs }: { place: Place; nowMs: number }): ReactNode {
+export function OpenNow({ place, nowMs, brief }: OpenNowProps): ReactNode {
   const t = useT();
   const now = openState(place, nowMs);
   if (now.state === 'unknown') {
@@ -32,7 +39,7 @@ export function OpenNow({ place, nowMs }: { place: Place; nowMs: number }): Reac
       <Text variant="label" color={open ? 'success' : 'danger'}>
         {t(open ? (next ? 'open' : 'alwaysOpen') : 'closed')}
       </Text>
-      {next && ` · ${next}`}
+      {!!next && !(brief && open) && ` · ${next}`}
     </Text>
   );
 }

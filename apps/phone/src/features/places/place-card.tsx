@@ -45,12 +45,9 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
         </Text>
         {distanceM !== null && <Text variant="figure">{format.distance(distanceM)}</Text>}
       </Stack>
-      <Stack row wrap gap="none" style={styles.facts}>
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
-        <OpenNow place={place} nowMs={nowMs} />
-      </Stack>
+      <Text variant="caption" color="textMuted" style={styles.facts}>
+        {detail} · <OpenNow brief place={place} nowMs={nowMs} />
+      </Text>
       <Stock services={place.services.filter(({ type }) => !only || type === only)} nowMs={nowMs}>
         {place.sample && <Badge tone="notice" label={terms('sample')} />}
       </Stock>
@@ -62,5 +59,5 @@ const useStyles = makeStyles((colors) => ({
   face: { gap: space.xs, paddingVertical: 10 },
   selected: { borderColor: colors.link, borderLeftWidth: space.sm },
   name: { flex: 1 },
-  facts: { columnGap: space.md, marginTop: -space.xs },
+  facts: { marginTop: -space.xs },
 }));

@@ -16,7 +16,9 @@ export interface ClusterIndex {
 }
 
 /** About the width of a pin, so that two seldom cover each other. */
-const RADIUS = 56;
+const RADIUS = 40;
+/** Two pins that touch say more than the figure 2. */
+const MIN_COUNT = 3;
 /** Closer than this, neighbours on one street are shown apart. */
 const LAST_CLUSTERED_ZOOM = 16;
 
@@ -26,7 +28,12 @@ const sameSpots = (a: readonly Point[], b: readonly Point[]): boolean =>
 /** Indexing is slow on a cheap phone, so `previous` is kept when pins have only changed colour. */
 export function indexClusters(spots: readonly Point[], previous?: ClusterIndex): ClusterIndex {
   if (previous && sameSpots(spots, previous.spots)) return previous;
-  const options = { radius: RADIUS, minZoom: MIN_ZOOM, maxZoom: LAST_CLUSTERED_ZOOM };
+  const options = {
+    radius: RADIUS,
+    minPoints: MIN_COUNT,
+    minZoom: MIN_ZOOM,
+    maxZoom: LAST_CLUSTERED_ZOOM,
+  };
   const index = new Supercluster<{ single: number }, object>(options).load(
     spots.map((spot, single) => ({
       type: 'Feature',
@@ -40,7 +47,10 @@ export function indexClusters(spots: readonly Point[], previous?: ClusterIndex):
     around(viewport, { width, height }) {
       const corner = (side: number): LngLat =>
         toLngLat(pointAt({ x: side * width, y: -side * height }, { ...viewport, bearing: 0 }));
-      const found = index.getClusters([...corner(-0.75), ...corner(0.75)], viewport.zoom);
+      const found = index.getClusters(
+        [...corner(-0.75), ...corner(0.75)],
+        Math.round(viewport.zoom),
+      );
       const singles: number[] = [];
       const clusters: Cluster[] = [];
       for (const { properties, geometry } of found) {
@@ -48,7 +58,7 @@ export function indexClusters(spots: readonly Point[], previous?: ClusterIndex):
           singles.push(properties.single);
         } else {
           const { cluster_id: id, point_count: count } = properties;
-          const opensAtZoom = clampZoom(index.getClusterExpansionZoom(id) + 0.5);
+          const opensAtZoom = clampZoom(index.getClusterExpansionZoom(id) + 0.4);
           clusters.push({ id, count, opensAtZoom, ...toPoint(geometry.coordinates as LngLat) });
         }
       }

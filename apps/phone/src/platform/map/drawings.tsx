@@ -11,6 +11,7 @@ export const pinSize = (selected: boolean): Size =>
   selected ? { width: 46, height: 56 } : { width: 34, height: 42 };
 export const clusterSize = (count: number): number => (count < 10 ? 34 : count < 100 ? 40 : 48);
 export const USER_SIZE = 36;
+export const DOT_SIZE = 20;
 
 const SIGN = box(1, 1, 32, 32, 5);
 const POINTER = 'M11 33h12l-6 8z';
@@ -40,6 +41,15 @@ export function PinDrawing({ paint, icon, text, selected }: PinProps): ReactNode
         </PaintContext>
       </View>
     </View>
+  );
+}
+
+export function DotDrawing({ paint }: { paint: Paint }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg width={DOT_SIZE} height={DOT_SIZE} viewBox="-10 -10 20 20">
+      <Circle r={5} fill={colors[paint]} stroke={colors.shadow} strokeWidth={1.5} />
+    </Svg>
   );
 }
 

@@ -7,6 +7,8 @@ import { indexClusters, type ClusterIndex } from './clusters';
 import {
   ClusterDrawing,
   clusterSize,
+  DOT_SIZE,
+  DotDrawing,
   PinDrawing,
   pinSize,
   USER_SIZE,
@@ -24,6 +26,8 @@ export interface Pin extends Point {
   /** Instead of the icon: a letter or a number. */
   text?: string;
   tone?: Paint;
+  /** A dot instead of a sign, where signs would hide the route. */
+  dot?: boolean;
 }
 
 export interface MarkSources {
@@ -58,21 +62,25 @@ export function useMarks(
   if (chosen) shown.add(chosen);
 
   const marks = [...shown].map((pin): Mark => {
-    const { id, lat, lng, label, icon = 'pin', text, tone = 'coral' } = pin;
+    const { id, lat, lng, label, icon = 'pin', text, tone = 'coral', dot } = pin;
     const selected = pin === chosen;
-    return {
-      ...{ id, lat, lng, label, ...pinSize(selected) },
-      look: JSON.stringify([scheme, icon, text, tone, selected]),
-      standing: true,
-      layer: selected ? 4 : 2,
-      drawing: <PinDrawing paint={tone} icon={icon} text={text} selected={selected} />,
-      onPress: onPinPress && (() => onPinPress(id)),
-    };
+    const look = JSON.stringify([scheme, icon, text, tone, selected, dot]);
+    const common = { id, lat, lng, label, look, onPress: onPinPress && (() => onPinPress(id)) };
+    if (dot) {
+      const drawing = <DotDrawing paint={tone} />;
+      return { ...common, drawing, width: DOT_SIZE, height: DOT_SIZE, standing: false, layer: 1 };
+    }
+    const drawing = <PinDrawing paint={tone} icon={icon} text={text} selected={selected} />;
+    return { ...common, drawing, ...pinSize(selected), standing: true, layer: selected ? 4 : 2 };
   });
 
   for (const { id, lat, lng, count, opensAtZoom } of found?.clusters ?? []) {
     marks.push({
-      ...{ id: `cluster ${id}`, lat, lng, width: clusterSize(count), height: clusterSize(count) },
+      id: `cluster ${id}`,
+      lat,
+      lng,
+      width: clusterSize(count),
+      height: clusterSize(count),
       label: t('cluster', { count }),
       look: `${scheme} ${count}`,
       standing: false,
@@ -85,7 +93,11 @@ export function useMarks(
   if (user) {
     const turnDeg = user.heading == null ? null : Math.round(user.heading - viewport.bearing);
     marks.push({
-      ...{ id: 'user', lat: user.lat, lng: user.lng, width: USER_SIZE, height: USER_SIZE },
+      id: 'user',
+      lat: user.lat,
+      lng: user.lng,
+      width: USER_SIZE,
+      height: USER_SIZE,
       label: t('you'),
       look: `${scheme} ${turnDeg}`,
       standing: false,

@@ -30,7 +30,9 @@ export const MAX_ZOOM = 18;
 const STREET_ZOOM = 14;
 const DRIVING_ZOOM = 15;
 /** Room around fitted points, so that their pins show whole. */
-const FIT_MARGIN = 44;
+const FIT_MARGIN = 42;
+/** A pin stands above its point, so more of that room goes to the top. */
+const PIN_RISE = 18;
 const BENIN_AND_TOGO = [
   { lat: 6.1, lng: -0.15 },
   { lat: 12.4, lng: 3.85 },
@@ -82,11 +84,12 @@ function fit(points: readonly Point[], { width, height }: Size): Viewport {
   }
   const room = (side: number): number => Math.max(side - 2 * FIT_MARGIN, side / 3, 1);
   const scale = Math.min(room(width) / (right - left), room(height) / (bottom - top));
-  return {
+  const middle = {
     centre: fromWorld({ x: (left + right) / 2, y: (top + bottom) / 2 }),
     zoom: clampZoom(Math.log2(scale / worldSize(0)), DRIVING_ZOOM),
     bearing: 0,
   };
+  return { ...middle, centre: pointAt({ x: 0, y: -PIN_RISE }, middle) };
 }
 
 export function viewportFor(camera: Camera, size: Size): Viewport {

@@ -19,9 +19,9 @@ interface PlacesMapProps extends Pick<Listing, 'matches' | 'rows'> {
 }
 
 const NONE: Place[] = [];
-const NEAREST_IN_VIEW = 4;
+const NEAREST_IN_VIEW = 3;
 /** The nearest place is always in view; the next ones only if they are about as near. */
-const NEIGHBOURHOOD_M = 3000;
+const NEIGHBOURHOOD_M = 1500;
 /** Further than this from every place, the user is abroad, and the map shows the places alone. */
 const ABROAD_M = 300_000;
 

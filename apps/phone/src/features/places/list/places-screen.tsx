@@ -1,14 +1,14 @@
 import { toQueryPoint } from '@carpool/contract/shapes';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useOnline } from '../../../api/online';
 import { usePosition } from '../../../platform/use-position';
 import { IconButton } from '../../../ui/button';
 import type { ScreenProps } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import { OfflineTag } from '../../../ui/states';
 import { Text } from '../../../ui/text';
-import { shape, space } from '../../../ui/theme';
-import { useOnline } from '../../../api/online';
+import { makeStyles, shape, space } from '../../../ui/theme';
 import { LocationBanner } from '../location-banner';
 import { MapSheet, type Snap } from '../map-sheet';
 import type { PlacesParams } from './params';
@@ -48,6 +48,7 @@ function useElapsed(ms: number): boolean {
 export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): ReactNode {
   const t = useT();
   const terms = useTerms();
+  const styles = useStyles();
   const online = useOnline();
   const whereabouts = usePosition({ ask: true });
   const { position, status } = whereabouts;
@@ -57,7 +58,7 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
   const [limit, setLimit] = useState(PAGE);
   const { matches, rows, waiting, error, syncedAt } = useListing(request, origin, limit);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [snap, setSnap] = useState<Snap>();
+  const [chosenSnap, setSnap] = useState<Snap>();
   const [searching, setSearching] = useState(false);
 
   const locating = !origin && status === 'locating';
@@ -65,6 +66,8 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
   const holding = !useElapsed(LOCATING_MS) && locating;
   const subject = JSON.stringify([toParams(request), !origin]);
   const count = matches.length;
+  // With no position or nothing to show, the explanation matters more than the map.
+  const snap = chosenSnap ?? (lost || (count === 0 && (!waiting || error)) ? 'full' : 'half');
 
   function change(next: ListRequest, typed?: PlacesParams): void {
     setLimit(PAGE);
@@ -86,7 +89,8 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
       actions={<IconButton icon="search" label={t('search')} onPress={() => setSearching(true)} />}
     >
       <MapSheet
-        snap={snap ?? (lost || (count === 0 && (!waiting || error)) ? 'full' : 'half')}
+        snap={snap}
+        half={0.56}
         onSnap={setSnap}
         topGap={CHIPS_HEIGHT}
         map={(covered) => (
@@ -97,7 +101,7 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
               padding={{ top: CHIPS_HEIGHT, bottom: covered }}
               onSelect={select}
             />
-            <View style={styles.categories}>
+            <View style={[styles.categories, snap === 'full' && styles.covering]}>
               <CategoryChips request={request} onChange={change} />
             </View>
           </>
@@ -143,4 +147,7 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ categories: { paddingTop: space.xs } });
+const useStyles = makeStyles((colors) => ({
+  categories: { paddingVertical: space.xs },
+  covering: { backgroundColor: colors.wall },
+}));

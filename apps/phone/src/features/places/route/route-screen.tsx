@@ -56,7 +56,7 @@ function RoutePreview({ place, service }: { place: Place; service?: ServiceType 
     { ...placePin(place, language), icon: 'flag', tone: 'coral' } as const,
     ...stops
       .filter((stop) => stop.place !== place)
-      .map((stop) => placePin(stop.place, language, type)),
+      .map((stop) => ({ ...placePin(stop.place, language, type), dot: true })),
   ];
   const open = (id: string): void => navigation.push('PlaceDetail', { id, service: type });
   const reroute = (stop: Stop): void =>
@@ -85,11 +85,11 @@ function RoutePreview({ place, service }: { place: Place; service?: ServiceType 
     >
       <MapSheet
         snap={snap}
+        half={0.46}
         onSnap={setSnap}
         summary={<RouteSummary {...answer} isPending={planning} />}
         map={(covered) => (
           <MapView
-            cluster
             label={t('map', { place: name })}
             camera={{ kind: 'fit', points }}
             route={answer.route}

@@ -12,13 +12,7 @@ export function RouteSummary({ route, failed, isPending }: RouteAnswer): ReactNo
   const format = useFormat();
   if (!route) return isPending && <Text variant="label">{t('planning')}</Text>;
   return (
-    <Stack
-      row
-      wrap
-      gap="none"
-      aria-live="polite"
-      style={{ columnGap: space.sm, paddingTop: space.sm }}
-    >
+    <Stack row wrap gap="sm" aria-live="polite" style={{ paddingTop: space.sm }}>
       <Text variant="figure">{format.distance(route.distanceM)}</Text>
       {!failed && (
         <Text variant="label">{t('about', { duration: format.duration(route.durationS) })}</Text>
