@@ -1,7 +1,7 @@
 import { distanceM, type Point } from '@carpool/rules/geo';
 import type { Place } from '@carpool/rules/place';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../ui/theme';
 import { useNow } from '../../../ui/use-now';
@@ -23,15 +23,11 @@ interface PlaceListProps {
 export function PlaceList(props: PlaceListProps): ReactNode {
   const { rows, origin, selected, subject, header, empty, onOpen, onEndReached } = props;
   const nowMs = useNow();
-  const list = useRef<FlashListRef<Place>>(null);
   const selectedId = selected?.id;
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [subject, selectedId]);
-
   return (
     <FlashList
-      ref={list}
+      // A new list starts at its top, and is read aloud in order, which reused rows are not.
+      key={`${subject} ${selectedId}`}
       data={selected ? [selected, ...rows.filter(({ id }) => id !== selectedId)] : rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
