@@ -7,7 +7,7 @@ import type { Bounds } from './point-index';
 export interface Stop {
   place: Place;
   service: PlaceService;
-  /** How far ahead it is along the route, or as the crow flies for one that is off it. */
+  /** Along the route, and never less than `offsetM`. As the crow flies for one that is off it. */
   aheadM: number;
   /** How far it stands from the route. Null for one that is not on the way at all. */
   offsetM: number | null;
@@ -51,7 +51,7 @@ export function stopsAlong(
   const straightReachM = segments.length === 1 ? Math.min(STRAIGHT_REACH_M, lengthM / 10) : 0;
   const reachM = Math.max(ROAD_REACH_M, straightReachM);
   const drivenM = position ? projectOnLine(line, position).alongM : 0;
-  const stops = new Map<string, Stop>();
+  const stops = new Map<string, Stop & { offsetM: number }>();
 
   for (let first = 0; first < segments.length; first += SEGMENTS_PER_LOOKUP) {
     const stretch = segments.slice(first, first + SEGMENTS_PER_LOOKUP);
@@ -60,15 +60,17 @@ export function stopsAlong(
       for (const segment of stretch) {
         const { fraction, offsetM } = projectOnSegment(place, segment.from, segment.to);
         if (offsetM >= (stops.get(place.id)?.offsetM ?? reachM)) continue;
-        const aheadM = segment.startM + fraction * segment.lengthM - drivenM;
+        // What is nearest to the very start of the line lies behind it.
+        const alongM = segment.startM + fraction * segment.lengthM || -offsetM;
+        const aheadM = alongM - drivenM;
         stops.set(place.id, { place, service, aheadM, offsetM });
       }
     }
   }
   return [...stops.values()]
     .filter(({ aheadM }) => aheadM >= -JUST_PASSED_M)
-    .sort((a, b) => a.aheadM - b.aheadM)
-    .map((stop) => ({ ...stop, aheadM: Math.max(0, stop.aheadM) }));
+    .map((stop) => ({ ...stop, aheadM: Math.max(stop.aheadM, stop.offsetM) }))
+    .sort((a, b) => a.aheadM - b.aheadM);
 }
 
 /** What a driver counts on at a station: the service asked for, else all that it has not run out of. */

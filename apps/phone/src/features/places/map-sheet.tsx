@@ -18,8 +18,6 @@ interface MapSheetProps {
   onSnap: (snap: Snap) => void;
   /** The share of the height that the sheet takes at `half`. */
   half: number;
-  /** Stays uncovered at the top, even when the sheet is full. */
-  topGap?: number;
   /** The map beneath, told how much of it is covered. */
   map: (covered: number) => ReactNode;
   /** The line that the sheet is dragged by. */
@@ -42,16 +40,15 @@ const useNativeDriver = Platform.OS !== 'web';
 
 /** A map with a list over its foot, dragged or tapped between three heights. */
 export function MapSheet(props: MapSheetProps): ReactNode {
-  const { snap, half, topGap = 0, map, summary, filters, children } = props;
+  const { snap, half, map, summary, filters, children } = props;
   const styles = useStyles();
   const t = useT();
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [headerHeight, setHeaderHeight] = useState<number>(shape.target);
-  const full = height - topGap;
   const drops: Record<Snap, number> = {
     full: 0,
-    half: Math.max(0, Math.round(full - Math.max(height * half, headerHeight))),
-    peek: Math.max(0, full - headerHeight),
+    half: Math.max(0, Math.round(height - Math.max(height * half, headerHeight))),
+    peek: Math.max(0, height - headerHeight),
   };
   const drop = drops[snap];
   const [shift] = useState(() => new Animated.Value(drop));
@@ -94,15 +91,15 @@ export function MapSheet(props: MapSheetProps): ReactNode {
       style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      {map(full - Math.max(drop, drops.half))}
-      <Animated.View style={[styles.sheet, { top: topGap, transform: [{ translateY: shift }] }]}>
+      {map(height - Math.max(drop, drops.half))}
+      <Animated.View style={[styles.sheet, { transform: [{ translateY: shift }] }]}>
         <View
           {...panHandlers}
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >
           <View style={styles.grip} />
           <View style={styles.summary}>
-            <View style={styles.grow}>{summary}</View>
+            <View style={[styles.grow, styles.belowGrip]}>{summary}</View>
             <Pressable
               role="button"
               aria-label={t(snap === 'full' ? 'collapse' : 'expand')}
@@ -128,6 +125,8 @@ const useStyles = makeStyles((colors) => ({
   grow: { flex: 1 },
   sheet: {
     position: 'absolute',
+    // When the sheet is full, the outline above it serves as its own.
+    top: -shape.outline,
     left: 0,
     right: 0,
     bottom: 0,
@@ -151,6 +150,7 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.xs,
     userSelect: 'none',
   },
+  belowGrip: { paddingTop: space.sm },
   toggle: { width: shape.target, height: 44, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.5 },
 }));

@@ -40,7 +40,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
       onPress={onPress}
     >
       <Stack row align="flex-start" gap="sm">
-        <Text variant="title" numberOfLines={2} style={styles.name}>
+        <Text variant="title" style={styles.name}>
           {placeName(place, useLanguage())}
         </Text>
         {distanceM !== null && <Text variant="figure">{format.distance(distanceM)}</Text>}

@@ -68,9 +68,16 @@ export function useMarks(
     const common = { id, lat, lng, label, look, onPress: onPinPress && (() => onPinPress(id)) };
     if (dot) {
       const drawing = <DotDrawing paint={tone} />;
-      return { ...common, drawing, width: DOT_SIZE, height: DOT_SIZE, standing: false, layer: 1 };
+      return { ...common, drawing, width: DOT_SIZE, height: DOT_SIZE, standing: false, layer: 0 };
     }
-    const drawing = <PinDrawing paint={tone} icon={icon} text={text} selected={selected} />;
+    const drawing = (
+      <PinDrawing
+        paint={selected && tone === 'sun' ? 'coral' : tone}
+        icon={icon}
+        text={text}
+        selected={selected}
+      />
+    );
     return { ...common, drawing, ...pinSize(selected), standing: true, layer: selected ? 4 : 2 };
   });
 
@@ -84,7 +91,7 @@ export function useMarks(
       label: t('cluster', { count }),
       look: `${scheme} ${count}`,
       standing: false,
-      layer: 1,
+      layer: 2,
       drawing: <ClusterDrawing count={count} />,
       onPress: () => moveTo({ centre: { lat, lng }, zoom: opensAtZoom, bearing: 0 }),
     });
@@ -101,7 +108,8 @@ export function useMarks(
       label: t('you'),
       look: `${scheme} ${turnDeg}`,
       standing: false,
-      layer: 3,
+      // A vehicle must never be hidden; a dot must not hide the nearest pin.
+      layer: turnDeg === null ? 1 : 3,
       drawing: <UserDrawing turnDeg={turnDeg} />,
     });
   }

@@ -13,7 +13,8 @@ interface PlacesMapProps extends Pick<Listing, 'matches' | 'rows'> {
   position: Point | null;
   service?: ServiceType;
   subject: string;
-  padding: { top: number; bottom: number };
+  /** The height that the sheet hides. */
+  covered: number;
   selectedId: string | null;
   onSelect: (id: string | null) => void;
 }
@@ -40,7 +41,7 @@ function pointsInView(origin: Point, rows: Place[]): Point[] {
 }
 
 export function PlacesMap(props: PlacesMapProps): ReactNode {
-  const { rows, origin, position, service, subject, padding, selectedId, onSelect } = props;
+  const { rows, origin, position, service, subject, covered, selectedId, onSelect } = props;
   const t = useT();
   const language = useLanguage();
   // The list answers the user's question, so it is drawn before thousands of pins are clustered.
@@ -54,7 +55,8 @@ export function PlacesMap(props: PlacesMapProps): ReactNode {
       cluster
       label={t('map')}
       camera={{ kind: 'fit', points: origin ? pointsInView(origin, rows) : matches }}
-      {...{ pins, subject, padding, selectedId }}
+      {...{ pins, subject, selectedId }}
+      padding={{ bottom: covered }}
       user={position}
       onPinPress={onSelect}
       onPress={() => onSelect(null)}

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import { OfflineTag } from '../../../ui/states';
 import { Text } from '../../../ui/text';
-import { makeStyles, shape, space } from '../../../ui/theme';
+import { makeStyles, shape } from '../../../ui/theme';
 import { LocationBanner } from '../location-banner';
 import { MapSheet, type Snap } from '../map-sheet';
 import type { PlacesParams } from './params';
@@ -23,7 +23,6 @@ import { useRequest, type ListRequest } from './use-request';
 import { useT } from './words';
 
 const PAGE = 30;
-const CHIPS_HEIGHT = shape.target + space.sm;
 /** A position usually comes within this. Until then a list by name would only flash by. */
 const LOCATING_MS = 2000;
 
@@ -88,23 +87,19 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
       title={filter.category ? terms(`category.${filter.category}`) : t('title')}
       actions={<IconButton icon="search" label={t('search')} onPress={() => setSearching(true)} />}
     >
+      <View style={styles.categories}>
+        <CategoryChips request={request} onChange={change} />
+      </View>
       <MapSheet
         snap={snap}
-        half={0.56}
+        half={0.6}
         onSnap={setSnap}
-        topGap={CHIPS_HEIGHT}
         map={(covered) => (
-          <>
-            <PlacesMap
-              {...{ matches, rows, origin, position, subject, selectedId }}
-              service={filter.service}
-              padding={{ top: CHIPS_HEIGHT, bottom: covered }}
-              onSelect={select}
-            />
-            <View style={[styles.categories, snap === 'full' && styles.covering]}>
-              <CategoryChips request={request} onChange={change} />
-            </View>
-          </>
+          <PlacesMap
+            {...{ matches, rows, origin, position, subject, selectedId, covered }}
+            service={filter.service}
+            onSelect={select}
+          />
         )}
         summary={
           online ? (
@@ -148,6 +143,5 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
 }
 
 const useStyles = makeStyles((colors) => ({
-  categories: { paddingVertical: space.xs },
-  covering: { backgroundColor: colors.wall },
+  categories: { paddingVertical: 2, borderBottomWidth: shape.outline, borderColor: colors.outline },
 }));

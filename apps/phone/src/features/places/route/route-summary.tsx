@@ -4,7 +4,6 @@ import { useFormat } from '../../../i18n/format';
 import { Badge } from '../../../ui/badge';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { space } from '../../../ui/theme';
 import { useT } from './words';
 
 export function RouteSummary({ route, failed, isPending }: RouteAnswer): ReactNode {
@@ -12,7 +11,7 @@ export function RouteSummary({ route, failed, isPending }: RouteAnswer): ReactNo
   const format = useFormat();
   if (!route) return isPending && <Text variant="label">{t('planning')}</Text>;
   return (
-    <Stack row wrap gap="sm" aria-live="polite" style={{ paddingTop: space.sm }}>
+    <Stack row wrap gap="sm" aria-live="polite">
       <Text variant="figure">{format.distance(route.distanceM)}</Text>
       {!failed && (
         <Text variant="label">{t('about', { duration: format.duration(route.durationS) })}</Text>
