@@ -10,6 +10,7 @@ import {
   cardTexts,
   catchHandOffs,
   north,
+  PLACES_SYNC,
   serviceRow,
   withoutBaseMap,
 } from './support/places';
@@ -98,7 +99,7 @@ test('check 11: the list reopens offline with its tag, and never waits for the n
   await test.step('the first launch fills the list from a rough position while the copy is on its way', async () => {
     let release = () => {};
     const held = new Promise<void>((resolve) => (release = resolve));
-    await context.route('**/sync/places*', (route) => held.then(() => route.continue()));
+    await context.route(PLACES_SYNC, (route) => held.then(() => route.continue()));
     await context.route('**/maplibre-gl*', (route) => route.abort());
     const nearby = page.waitForRequest('**/places/nearby*');
     await page.goto('/app/places?category=fuel');

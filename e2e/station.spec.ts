@@ -1,7 +1,7 @@
 import type { WebSocketRoute } from '@playwright/test';
 import { createStation, makeManager, serviceAt, setStock } from '../apps/server/test/places';
 import { openSignedIn, signInOnPhone } from './support/phone';
-import { serviceRow } from './support/places';
+import { PLACES_SYNC, serviceRow } from './support/places';
 import { expect, expectAccessible, test } from './support/test';
 
 /** The product's promise for a change to reach an open screen. */
@@ -54,7 +54,7 @@ test("check 2: a manager's toggle reaches another device, also across a dropped 
     await expect(petrol).toContainText('Available');
     const late = new Promise<string>((resolve) => {
       void viewer.route(
-        '**/sync/places*',
+        PLACES_SYNC,
         async (route) => {
           const response = await route.fetch();
           await setStock(manager, station, 'petrol', 'out_of_stock');
@@ -68,8 +68,8 @@ test("check 2: a manager's toggle reaches another device, also across a dropped 
     await socket!.close();
     expect(await late).toContain('["petrol","available"');
     // The next sync starts only once the late one has been applied. It is left unanswered.
-    await viewer.route('**/sync/places*', () => {});
-    const next = viewer.waitForRequest('**/sync/places*');
+    await viewer.route(PLACES_SYNC, () => {});
+    const next = viewer.waitForRequest(PLACES_SYNC);
     await socket!.close();
     await next;
     await expect(petrol).toContainText('Out of stock');
@@ -92,7 +92,7 @@ test("check 2: a manager's toggle reaches another device, also across a dropped 
     await side('Available').click();
     await expect(phone.getByText('No connection, try again')).toBeVisible();
     await expect(side('Out of stock')).toBeChecked();
-    const caughtUp = phone.waitForResponse('**/sync/places*');
+    const caughtUp = phone.waitForResponse(PLACES_SYNC);
     await phone.context().setOffline(false);
     await caughtUp;
     const { services } = await server.api.getPlace({ params: { id: station.id } });

@@ -1,6 +1,9 @@
+import { placesEndpoints } from '@carpool/contract/places/endpoints';
 import { METRES_PER_DEGREE } from '@carpool/rules/geo';
 import type { Page } from '@playwright/test';
 import { COTONOU } from './test';
+
+export const PLACES_SYNC = `**${placesEndpoints.syncPlaces.path}*`;
 
 /** So many metres north and east of where a device stands by default. */
 export const north = (northM: number, eastM = 0) => ({

@@ -151,6 +151,12 @@ const useStyles = makeStyles((colors) => ({
     userSelect: 'none',
   },
   belowGrip: { paddingTop: space.sm },
-  toggle: { width: shape.target, height: 44, alignItems: 'center', justifyContent: 'center' },
+  toggle: {
+    width: shape.target,
+    height: 44,
+    paddingTop: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.5 },
 }));

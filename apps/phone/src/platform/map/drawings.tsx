@@ -72,9 +72,9 @@ export function UserDrawing({ turnDeg }: { turnDeg: number | null }): ReactNode 
   const ink = { fill: colors.lagoon, stroke: colors.onPaint, strokeWidth: shape.outline };
   return (
     <Svg width={USER_SIZE} height={USER_SIZE} viewBox="-18 -18 36 36">
-      <Circle r={turnDeg === null ? 12 : 17} {...ink} fill={colors.chalk} />
+      <Circle r={turnDeg === null ? 10 : 17} {...ink} fill={colors.chalk} />
       {turnDeg === null ? (
-        <Circle r={7} {...ink} />
+        <Circle r={5.5} {...ink} />
       ) : (
         <Path
           d="M0-12l9 21l-9-5l-9 5z"

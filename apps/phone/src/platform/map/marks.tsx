@@ -68,7 +68,7 @@ export function useMarks(
     const common = { id, lat, lng, label, look, onPress: onPinPress && (() => onPinPress(id)) };
     if (dot) {
       const drawing = <DotDrawing paint={tone} />;
-      return { ...common, drawing, width: DOT_SIZE, height: DOT_SIZE, standing: false, layer: 0 };
+      return { ...common, drawing, width: DOT_SIZE, height: DOT_SIZE, standing: false, layer: 1 };
     }
     const drawing = (
       <PinDrawing
@@ -108,8 +108,7 @@ export function useMarks(
       label: t('you'),
       look: `${scheme} ${turnDeg}`,
       standing: false,
-      // A vehicle must never be hidden; a dot must not hide the nearest pin.
-      layer: turnDeg === null ? 1 : 3,
+      layer: 3,
       drawing: <UserDrawing turnDeg={turnDeg} />,
     });
   }

@@ -78,7 +78,16 @@ export function Sketch(props: SurfaceProps): ReactNode {
           const left = x - mark.width / 2;
           const top = y - mark.height / (mark.standing ? 1 : 2);
           return (
-            <View key={mark.id} style={{ position: 'absolute', left, top, zIndex: mark.layer }}>
+            <View
+              key={mark.id}
+              style={{
+                position: 'absolute',
+                left,
+                top,
+                zIndex: mark.layer,
+                pointerEvents: mark.onPress ? 'auto' : 'none',
+              }}
+            >
               <MarkButton mark={mark} />
             </View>
           );

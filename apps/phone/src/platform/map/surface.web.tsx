@@ -31,6 +31,8 @@ const cameraOf = ({
 function WebMark({ library, map, mark }: Loaded & { mark: Mark }): ReactNode {
   const [marker] = useState(() => {
     const element = document.createElement('div');
+    // The user's dot often lies over the nearest pin, and must let a tap through to it.
+    if (!mark.onPress) element.style.pointerEvents = 'none';
     return new library.Marker({ element, anchor: mark.standing ? 'bottom' : 'center' });
   });
   const { lat, lng, layer } = mark;

@@ -40,6 +40,8 @@ export interface OnMyWayProps {
 
 /** The sheet is read at a stop, and a longer list would be slow to open. */
 const LISTED_STOPS = 25;
+/** Closer than this, the station is in sight. */
+const PASSING_M = 100;
 
 interface RunOutRowProps extends Pick<OnMyWayProps, 'onRunOut'> {
   runOut: RunOut;
@@ -122,7 +124,12 @@ export function OnMyWay(props: OnMyWayProps): ReactNode {
   }
 
   const next = stops.find((stop) => stop.service.status !== 'out_of_stock') ?? stops[0];
-  const name = terms(`service.${type}`);
+  function describeNext(): string {
+    const service = terms(`service.${type}`);
+    if (!next) return t('noneOnTheWay', { service });
+    if (next.aheadM < PASSING_M) return t('passing', { service });
+    return t('nextStop', { service, distance: format.distance(next.aheadM) });
+  }
   return (
     <>
       <PressableBoard label={null} faceStyle={styles.row} onPress={() => setOpen(true)}>
@@ -131,11 +138,7 @@ export function OnMyWay(props: OnMyWayProps): ReactNode {
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {t('onMyWay')}
           </Text>
-          <Text variant="label">
-            {next
-              ? t('nextStop', { service: name, distance: format.distance(next.aheadM) })
-              : t('noneOnTheWay', { service: name })}
-          </Text>
+          <Text variant="label">{describeNext()}</Text>
         </Stack>
         {next && (
           <Badge
