@@ -71,9 +71,10 @@ test('check 9: accepting a booking for the last two seats fills the trip and hid
   await expect(results(page)).toHaveText([/07:00CotonouBenin time.*LoméTogo time.*ConducteurNew/]);
   await results(page).click();
   await button(page, 'Seats: more').click();
-  await button(page, /^Book · 14\s000\sFCFA/).click();
+  await button(page, /^Book/).click();
   await signInOnPhone(page, { phone: '0197000555', name: 'Passager Exemple' });
-  await button(page, /^Book · 14\s000\sFCFA/).click();
+  await expect(page.getByRole('group', { name: 'Seats' })).toHaveText(/14\s000\sFCFA2/);
+  await button(page, /^Book/).click();
   const booking = page.getByRole('group', { name: 'Your booking' });
   await expect(booking).toContainText(/Pending.*Payment in cash to the driver/);
   await expect(booking).not.toContainText(/Exemple|\+229|AB 1234 RB/);

@@ -89,8 +89,9 @@ test('check 7: publishing needs an approved licence; then from its upload to the
       '/app/carpool',
     );
     await searchTomorrow(passengerPage, 'cotonou', 'bohicon');
+    await expect(results(passengerPage)).toContainText('6 000 FCFA');
     await results(passengerPage).click();
-    await button(passengerPage, /^Book · 6\s000\sFCFA/).click();
+    await button(passengerPage, /^Book/).click();
 
     await button(page, 'Accept Passager').click();
     await expect(button(page, 'Call Passager Exemple')).toBeVisible();

@@ -41,18 +41,14 @@ export function BookBar({ trip, ride, onChange, onBooked }: BookBarProps): React
     <>
       <Stepper
         label={t('seats')}
-        detail={t('cash')}
+        detail={format.money(ride.seats * trip.priceXof)}
         value={ride.seats}
         min={1}
         max={trip.seatsLeft}
         onChange={(seats) => onChange({ seats })}
       />
       <ErrorText>{book.error && errorText(book.error)}</ErrorText>
-      <Button
-        label={`${t('book')} · ${format.money(ride.seats * trip.priceXof)}`}
-        busy={book.isPending}
-        onPress={submit}
-      />
+      <Button label={t('book')} busy={book.isPending} onPress={submit} />
     </>
   );
 }

@@ -52,6 +52,7 @@ function CancelLink({ booking, trip }: BookingProps): ReactNode {
   return (
     <Button
       variant="dangerLink"
+      style={{ flexShrink: 1 }}
       label={t('cancelBooking')}
       busy={cancel.isPending}
       onPress={() => void ask()}

@@ -5,7 +5,7 @@ import { Screen } from '../../ui/screen';
 import { Notice } from '../../ui/states';
 import { SignedInOnly } from '../sign-in/parts';
 import { BookingCard } from './booking-card';
-import { useBookings } from './passenger-queries';
+import { useBookings } from './queries';
 import { WhenChips } from './when-chips';
 import { useT } from './words';
 

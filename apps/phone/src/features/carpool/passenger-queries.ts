@@ -22,7 +22,7 @@ import { useLiveTopics } from '../../api/live';
 import { queryClient } from '../../api/query-client';
 import { useUser } from '../../api/session';
 import type { PagedQuery } from '../../ui/paged-list';
-import { byCursor, keys, type When } from './cache';
+import { byCursor, keys } from './cache';
 import { PAGE_SIZE, useTripChange } from './queries';
 import type { Search } from './search-params';
 
@@ -40,16 +40,6 @@ export function useTripSearch({ from, to, ...rest }: Search): PagedQuery<TripRes
   const found = query.data?.pages.flatMap((page) => page.items) ?? [];
   useLiveTopics(found.slice(0, MAX_TOPICS / 2).map(({ id }) => `trip:${id}` as const));
   return query;
-}
-
-export function useBookings(when: When): PagedQuery<List<Booking>> {
-  return useInfiniteQuery({
-    queryKey: keys.list('bookings', when),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.listBookings({ query: { when, cursor, limit: PAGE_SIZE }, signal }),
-    ...byCursor,
-    ...keptOffline,
-  });
 }
 
 export function useBooking(id: string): UseQueryResult<Booking> {

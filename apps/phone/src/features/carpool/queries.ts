@@ -1,5 +1,6 @@
 import './error-words';
-import type { DriverTrip, Trip } from '@carpool/contract/carpool/schemas';
+import type { HistoryQuery } from '@carpool/contract/carpool/inputs';
+import type { Booking, DriverTrip, Trip } from '@carpool/contract/carpool/schemas';
 import { ApiError } from '@carpool/contract/errors';
 import type { List } from '@carpool/contract/shapes';
 import {
@@ -31,15 +32,25 @@ export function useTrip(id: string): UseQueryResult<Trip> {
   return query;
 }
 
-export function useMyTrips(when: When): PagedQuery<List<DriverTrip>> {
+function useHistory<Item>(
+  name: string,
+  list: (input: { query: HistoryQuery; signal: AbortSignal }) => Promise<List<Item>>,
+  when: When,
+): PagedQuery<List<Item>> {
   return useInfiniteQuery({
-    queryKey: keys.list('my-trips', when),
+    queryKey: keys.list(name, when),
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.listMyTrips({ query: { when, cursor, limit: PAGE_SIZE }, signal }),
+      list({ query: { when, cursor, limit: PAGE_SIZE }, signal }),
     ...byCursor,
     ...keptOffline,
   });
 }
+
+export const useMyTrips = (when: When): PagedQuery<List<DriverTrip>> =>
+  useHistory('my-trips', api.listMyTrips, when);
+
+export const useBookings = (when: When): PagedQuery<List<Booking>> =>
+  useHistory('bookings', api.listBookings, when);
 
 /** A change to a trip or its bookings. It stays pending until the screen shows the result. */
 export function useTripChange<Input = void, Reply = unknown>(

@@ -21,6 +21,7 @@ export function ReportLink({ trip, booking }: ReportLinkProps): ReactNode {
     <Button
       variant="link"
       icon="flag"
+      style={{ flexShrink: 1 }}
       label={t(due ? 'reportNoShow' : 'report')}
       onPress={() =>
         navigation.navigate('Report', due ? { ...subject, noShow: 'possible' } : subject)

@@ -39,7 +39,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
       }}
     >
       <Text variant="title">{t('whatHappened')}</Text>
-      <Stack gap="none" align="flex-start" role="radiogroup" aria-label={t('whatHappened')}>
+      <Stack gap="xs" align="flex-start" role="radiogroup" aria-label={t('whatHappened')}>
         {REPORT_REASONS.filter((each) => noShow || each !== 'no_show').map((each) => (
           <Chip
             key={each}

@@ -81,7 +81,6 @@ export function SearchScreen({ navigation }: ScreenProps<'CarpoolSearch'>): Reac
       <WhenFields value={{ ...draft, date }} country={country} onChange={change} />
       <Stepper
         label={t('seats')}
-        detail={t('cash')}
         value={seats}
         min={1}
         max={passengerSeats(VEHICLE_SEATS.max)}

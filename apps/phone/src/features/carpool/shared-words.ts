@@ -95,7 +95,7 @@ export const { useT: useTripWords } = defineCatalogue('trips', {
     call: 'Appeler',
     callPerson: 'Appeler {{name}}',
     whatsAppPerson: 'Écrire à {{name}} sur WhatsApp',
-    greeting: 'Bonjour, je vous écris pour notre trajet En Route : {{trip}}.',
+    greeting: 'Bonjour, je vous écris pour notre trajet En Route : {{trip}}.',
     share: 'Partager ce trajet',
     shareText: 'Covoiturage {{trip}}, {{price}} la place',
     linkCopied: 'Lien copié',

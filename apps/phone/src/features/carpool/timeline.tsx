@@ -18,7 +18,10 @@ const dateOf = ({ at, country }: Moment): string => wallClock(Date.parse(at), co
 export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[] }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
-  const width = TIME_WIDTH * Math.min(1.3, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  // Beside its time, a name in large text would break in the middle.
+  const stacked = fontScale > 1.3;
+  const column = { minWidth: TIME_WIDTH * fontScale, textAlign: 'right' } as const;
   const zoned = crossesBorder(trip);
   return (
     <View>
@@ -27,23 +30,26 @@ export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[]
         const last = index === points.length - 1;
         const newDay = dateOf(point) !== dateOf(points[index - 1] ?? point);
         const notes = [newDay && format.date(dateOf(point)), zoned && format.zone(country), note];
+        const time = (
+          <Text
+            variant={index === 0 ? 'figure' : 'title'}
+            color={index === 0 ? 'text' : 'textMuted'}
+            style={[index === 0 && styles.first, !stacked && column]}
+          >
+            {/* Only the departure is a promise; every later time is an estimate. */}
+            {Date.parse(at) !== Date.parse(trip.departAt) && '~'}
+            {format.time(at, country)}
+          </Text>
+        );
         return (
           <Stack key={index} row gap="sm" align="stretch">
-            <Text
-              variant={index === 0 ? 'figure' : 'title'}
-              color={index === 0 ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={1.3}
-              style={[styles.time, index === 0 && styles.first, { minWidth: width }]}
-            >
-              {/* Only the departure is a promise; every later time is an estimate. */}
-              {Date.parse(at) !== Date.parse(trip.departAt) && '~'}
-              {format.time(at, country)}
-            </Text>
+            {!stacked && time}
             <View style={styles.rail}>
               {!last && <View style={styles.line} />}
               <View style={[styles.stop, index === 0 && styles.start, last && styles.end]} />
             </View>
             <Stack grow gap="none" style={!last && styles.spaced}>
+              {stacked && time}
               <Text variant="title">{label}</Text>
               {notes.some(Boolean) && (
                 <Text variant="caption" color="textMuted">
@@ -59,8 +65,7 @@ export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[]
 }
 
 const useStyles = makeStyles((colors) => ({
-  time: { lineHeight: 24, textAlign: 'right' },
-  first: { fontSize: 19 },
+  first: { fontSize: 19, lineHeight: 24 },
   rail: { width: 14, alignItems: 'center', paddingTop: 5 },
   line: {
     position: 'absolute',

@@ -5,6 +5,7 @@ import { closedProblem } from '@carpool/rules/carpool/trip';
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useUser } from '../../api/session';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
@@ -81,7 +82,12 @@ function TripDetail({ route: { params }, navigation }: ScreenProps<'TripDetail'>
           <>
             {trip.myBooking && <BookingCard booking={trip.myBooking} trip={trip} />}
             <TripOverview trip={trip}>
-              {bookable && <RideFields trip={trip} ride={rideOn(trip, wanted)} onChange={change} />}
+              {bookable && (
+                <>
+                  <Banner tone="info" icon="cash" text={t('cash')} />
+                  <RideFields trip={trip} ride={rideOn(trip, wanted)} onChange={change} />
+                </>
+              )}
             </TripOverview>
             {trip.driver.ratingCount > 0 && <Reviews tripId={trip.id} />}
             {!mine && !trip.myBooking && <ReportLink trip={trip} />}

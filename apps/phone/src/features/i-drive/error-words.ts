@@ -18,7 +18,7 @@ defineErrorTexts({
     vehicle_in_use:
       'Un trajet à venir a besoin de ce véhicule et de ses places. Modifiez-le d’abord.',
     too_many_pixels: 'Cette photo est trop grande. Reprenez-la en plus basse résolution.',
-    trip_locked: 'Un passager est accepté : l’itinéraire, l’heure et le prix ne changent plus',
+    trip_locked: 'Un passager est accepté : l’itinéraire, l’heure et le prix ne changent plus',
     seats_below_taken: 'Vous ne pouvez pas proposer moins de places qu’il n’y en a de réservées',
     too_many_trips: 'Vous avez trop de trajets à venir',
     too_many_seats: 'Ce véhicule n’a pas autant de places',

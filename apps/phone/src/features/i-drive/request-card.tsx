@@ -46,6 +46,7 @@ function Answer({ trip, request }: RequestProps): ReactNode {
     return (
       <Button
         variant="dangerLink"
+        style={{ flexShrink: 1 }}
         label={t('remove')}
         busy={!!running}
         onPress={() => void decline(t('remove'))}

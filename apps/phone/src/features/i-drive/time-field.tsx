@@ -41,7 +41,7 @@ export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactN
           value={value}
           choices={MINUTES.map((each) => {
             const time = `${hour ?? '--'}:${each}`;
-            return { value: time, text: hour ? time : each, spoken: time, disabled: !hour };
+            return { value: time, text: each, spoken: time, disabled: !hour };
           })}
           onChoose={(time) => {
             onChange(time);
