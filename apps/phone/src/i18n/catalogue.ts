@@ -27,12 +27,9 @@ type Values<Names extends string> = [Names] extends [never]
   ? []
   : [values: { [Name in Names]: Name extends 'count' ? number : string | number }];
 
-export type Translate<T> = <K extends KeyOf<T>>(
-  key: K,
-  ...values: Values<BlanksOf<T, K>>
-) => string;
+type Translate<T> = <K extends KeyOf<T>>(key: K, ...values: Values<BlanksOf<T, K>>) => string;
 
-export interface Catalogue<T> {
+interface Catalogue<T> {
   /** In the current language, for code outside components. */
   t: Translate<T>;
   useT: () => Translate<T>;

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 const projectId = (): string | undefined =>
   (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)?.projectId;
 
-export interface PushOptions {
+interface PushOptions {
   /** Whether the user may be asked for the permission now. */
   ask: boolean;
   /** What Android's settings call these notifications. */

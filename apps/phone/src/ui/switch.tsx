@@ -11,8 +11,8 @@ interface SwitchProps {
   disabled?: boolean;
 }
 
-/** The drawing alone, for a larger target that is itself the switch. */
-export function SwitchMark({ value }: { value: boolean }): ReactNode {
+/** The drawing alone: the target around it is the switch. */
+function SwitchMark({ value }: { value: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.track, value && styles.trackOn]}>

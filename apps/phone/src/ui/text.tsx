@@ -22,7 +22,7 @@ const variants = StyleSheet.create({
 /** Slab lettering is large already, and doubled it would break words in two. */
 const SLAB_MAX_SCALE = 1.3;
 
-export interface TextProps extends NativeProps {
+interface TextProps extends NativeProps {
   variant?: keyof typeof variants;
   /** Ignored on paint, which has one legible ink. */
   color?: ColorRole;

@@ -16,7 +16,7 @@ export const shape = {
   column: 480,
 } as const;
 
-export type ThemeChoice = Scheme | 'system';
+type ThemeChoice = Scheme | 'system';
 
 export const useThemeChoice = createSettings<{ choice: ThemeChoice }>({
   name: 'theme',
