@@ -26,6 +26,7 @@ it('searches by name and shows each time on its own country’s clocks', async (
   await renderApp('CarpoolSearch', {
     server: { searchTrips: () => ({ items: [{ ...trip, pickup, dropoff }] }) },
   });
+  expect(await screen.findAllByRole('button', { name: / → / })).toHaveLength(4);
   await press('Search');
   expect(screen.getAllByText('Choose a place')).toHaveLength(2);
 
@@ -33,7 +34,7 @@ it('searches by name and shows each time on its own country’s clocks', async (
   fireEvent.changeText(screen.getByLabelText('Town, neighbourhood or station'), 'akpakpa');
   await press(/^Akpakpa, Cotonou/);
   await press('To');
-  await press(/^Lomé/);
+  await press(/^Lomé$/);
   await press('Search');
 
   const card = await screen.findByRole('button', { name: /3 seats left/ });

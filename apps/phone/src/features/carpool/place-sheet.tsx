@@ -1,4 +1,3 @@
-import { BUNDLED_LOCALITIES } from '@carpool/geodata/gazetteer';
 import type { LocatedPoint } from '@carpool/rules/carpool/planning';
 import type { Point } from '@carpool/rules/geo';
 import type { SearchEntry } from '@carpool/rules/place-search';
@@ -13,6 +12,7 @@ import { Sheet } from '../../ui/sheet';
 import { Rule } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { nearestLocality, usePlaceSearch } from '../places/queries';
+import { MAIN_CITIES } from './main-places';
 import { useRecent } from './recent';
 import { useTripWords } from './shared-words';
 
@@ -37,11 +37,6 @@ function optionOf({ name, city, countryCode, lat, lng, kind }: SearchEntry): Opt
   return { point: { label, lat, lng, country: countryCode }, icon };
 }
 
-const MAIN_CITIES = 'Cotonou Lomé Abomey-Calavi Porto-Novo Parakou Bohicon Sokodé Kara Kpalimé'
-  .split(' ')
-  .flatMap((city) => BUNDLED_LOCALITIES.find(({ name }) => name === city) ?? [])
-  .map(optionOf);
-
 function useUsualPlaces(suggestions: LocatedPoint[] | undefined): Option[] {
   const { journeys } = useRecent();
   if (suggestions) return suggestions.map((point) => ({ point, icon: 'route' }));
@@ -49,7 +44,7 @@ function useUsualPlaces(suggestions: LocatedPoint[] | undefined): Option[] {
     ...journeys
       .flatMap(({ from, to }) => [from, to])
       .map((point): Option => ({ point, icon: 'clock' })),
-    ...MAIN_CITIES,
+    ...MAIN_CITIES.map((point): Option => ({ point, icon: 'pin' })),
   ];
   const labels = all.map(({ point }) => point.label);
   return all.filter(({ point }, index) => labels.indexOf(point.label) === index);

@@ -7,6 +7,7 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Rule, Stack } from '../../ui/stack';
 import { toast } from '../../ui/toast';
+import { MAIN_JOURNEYS } from './main-places';
 import { useAlerts, useDeleteAlert } from './passenger-queries';
 import { journeyName, useRecent } from './recent';
 import type { Search } from './search-params';
@@ -34,10 +35,16 @@ function Rows({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode 
 }
 
 export function RecentJourneys({ onOpen }: SavedProps): ReactNode {
-  const rows = useRecent().journeys.map((journey) => (
-    <Row icon="clock" title={journeyName(journey)} onPress={() => onOpen(journey)} />
+  const { journeys } = useRecent();
+  const first = journeys.length === 0;
+  const rows = (first ? MAIN_JOURNEYS : journeys).map((journey) => (
+    <Row
+      icon={first ? 'road' : 'clock'}
+      title={journeyName(journey)}
+      onPress={() => onOpen(journey)}
+    />
   ));
-  return <Rows title={useT()('recent')} rows={rows} />;
+  return <Rows title={useT()(first ? 'mainJourneys' : 'recent')} rows={rows} />;
 }
 
 export function searchOf({ from, to, date, timeFrom, timeTo }: TripAlert): Omit<Search, 'seats'> {

@@ -15,6 +15,7 @@ export const { useT } = defineCatalogue('carpool', {
     earliest: 'From {{time}}',
     latest: 'Until {{time}}',
     recent: 'Recent searches',
+    mainJourneys: 'Main routes',
     alerts: 'My alerts',
     removeAlert: 'Remove the alert for {{journey}}',
 
@@ -106,6 +107,7 @@ export const { useT } = defineCatalogue('carpool', {
     earliest: 'Dès {{time}}',
     latest: 'Jusqu’à {{time}}',
     recent: 'Recherches récentes',
+    mainJourneys: 'Grands axes',
     alerts: 'Mes alertes',
     removeAlert: 'Retirer l’alerte {{journey}}',
 
