@@ -101,12 +101,14 @@ create table trip_alerts (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
   wish jsonb not null,
+  from_cell integer not null,
+  to_cell integer not null,
   start_at timestamptz not null,
   end_at timestamptz not null,
   told_trip_ids uuid[] not null default '{}'
 );
 create index on trip_alerts (user_id);
-create index on trip_alerts (end_at);
+create index on trip_alerts (from_cell, end_at);
 
 create table reports (
   id uuid primary key default gen_random_uuid(),

@@ -50,6 +50,9 @@ export interface CarpoolTables {
     id: Generated<string>;
     userId: string;
     wish: Omit<TripAlert, 'id'>;
+    /** Where its ends lie on the search grid, so that a new trip reads only the alerts on its way. */
+    fromCell: number;
+    toCell: number;
     startAt: string;
     endAt: string;
     toldTripIds: Generated<string[]>;

@@ -11,6 +11,7 @@ import type { Db } from '../../db/database';
 import type { Tx } from '../../platform/store';
 import { notify } from '../notifications/service';
 import { rideOf } from './announce';
+import { cellAt, cellsInReach } from './grid';
 import { refuse } from './refuse';
 import { lockUser, type TripRow } from './rows';
 import { loadCourses, locate } from './trip-routes';
@@ -45,7 +46,14 @@ export async function addAlert(tx: Tx, userId: string, input: TripAlertInput): P
   if (alerts.length >= CARPOOL_LIMITS.alertsPerUser) refuse('too_many_alerts');
   const { id } = await tx.db
     .insertInto('tripAlerts')
-    .values({ userId, wish, startAt: toIso(startMs), endAt: toIso(endMs) })
+    .values({
+      userId,
+      wish,
+      fromCell: cellAt(wish.from),
+      toCell: cellAt(wish.to),
+      startAt: toIso(startMs),
+      endAt: toIso(endMs),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   return { id, ...wish };
@@ -54,12 +62,15 @@ export async function addAlert(tx: Tx, userId: string, input: TripAlertInput): P
 /** Tells those who wait for such a trip, once for each trip. The trips share a route and a driver. */
 export async function alertWaitingPassengers(tx: Tx, trips: TripRow[]): Promise<void> {
   const [first] = trips;
-  if (!first) return;
+  const course = first && (await loadCourses(tx.db, [first.routeId])).get(first.routeId);
+  if (!first || !course) return;
+  const cells = [...cellsInReach(course)];
   const departures = trips.map(({ departAt }) => Date.parse(departAt));
   const lastArrivalMs = Math.max(...departures) + first.durationMin * MINUTE_MS;
   const alerts = await tx.db
     .selectFrom('tripAlerts')
     .selectAll()
+    .where(sql<boolean>`from_cell = any(${cells}) and to_cell = any(${cells})`)
     .where('endAt', '>', toIso(Math.min(...departures)))
     // A window lasts a day at most.
     .where('endAt', '<=', toIso(lastArrivalMs + DAY_MS))
@@ -67,12 +78,10 @@ export async function alertWaitingPassengers(tx: Tx, trips: TripRow[]): Promise<
     .where(isWaiting)
     .orderBy('id')
     .execute();
-  if (alerts.length === 0) return;
 
-  const course = (await loadCourses(tx.db, [first.routeId])).get(first.routeId);
   const told = new Set<string>();
   for (const { id, userId, wish } of alerts) {
-    const match = course && matchCourse(course, journeyBetween(wish.from, wish.to));
+    const match = matchCourse(course, journeyBetween(wish.from, wish.to));
     if (!match) continue;
     for (const trip of trips) {
       const pickupMs = Date.parse(trip.departAt) + match.pickupDelayMs;

@@ -1,6 +1,6 @@
 import type { Course } from '@carpool/rules/carpool/course';
-import { NEAR_M } from '@carpool/rules/carpool/match';
-import { METRES_PER_DEGREE, type Point } from '@carpool/rules/geo';
+import type { Point } from '@carpool/rules/geo';
+import { cellAt, cellsInReach } from './grid';
 
 export interface Departure {
   id: string;
@@ -17,27 +17,6 @@ export interface Line {
   departures: Departure[];
   /** Their times again, side by side in memory, where they are several times quicker to search. */
   timesMs: number[];
-}
-
-const CELLS_PER_DEGREE = 5;
-/** The widest radius in degrees, with room for a degree of longitude to shrink up to 17° north. */
-const REACH = (NEAR_M.max / METRES_PER_DEGREE) * 1.05;
-const cellKey = (column: number, row: number): number => column * 4096 + row;
-const cellOf = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
-
-/** Every cell from which a passenger could be near the course, at the widest radius. */
-function cellsInReach({ points, boxes }: Course): Set<number> {
-  const parts = points.map(({ lng, lat }) => Float32Array.of(lng, lat, lng, lat));
-  for (let i = 0; i < boxes.length; i += 4) parts.push(boxes.slice(i, i + 4));
-  const cells = new Set<number>();
-  for (const [west = 0, south = 0, east = 0, north = 0] of parts) {
-    for (let column = cellOf(west - REACH); column <= cellOf(east + REACH); column++) {
-      for (let row = cellOf(south - REACH); row <= cellOf(north + REACH); row++) {
-        cells.add(cellKey(column, row));
-      }
-    }
-  }
-  return cells;
 }
 
 /** The position of a line's first departure at or after a time. */
@@ -88,9 +67,7 @@ export class TripIndex {
 
   /** The lines that may pass near both points. None that does is left out. */
   linesNear(from: Point, to: Point): Line[] {
-    const [a, b] = [from, to].map(({ lng, lat }) =>
-      this.#cells.get(cellKey(cellOf(lng), cellOf(lat))),
-    );
+    const [a, b] = [from, to].map((point) => this.#cells.get(cellAt(point)));
     if (!a || !b) return [];
     const [few, many] = a.size < b.size ? [a, b] : [b, a];
     const lines: Line[] = [];
