@@ -59,7 +59,7 @@ export const review = rating.omit({ bookingId: true });
 export type Review = z.infer<typeof review>;
 
 /** A booking as one of its two parties sees it, without its trip. */
-export const tripBooking = z.object({
+const tripBooking = z.object({
   id,
   tripId: id,
   /** Null once the account has been deleted. */
@@ -108,7 +108,7 @@ const meeting = z.object({
   country,
 });
 
-export const foundTrip = tripSummary.extend({ pickup: meeting, dropoff: meeting });
+const foundTrip = tripSummary.extend({ pickup: meeting, dropoff: meeting });
 export type FoundTrip = z.infer<typeof foundTrip>;
 
 /** Earliest pick-up first. */

@@ -22,7 +22,7 @@ export const BOOKING_REASONS = [
 export type BookingReason = (typeof BOOKING_REASONS)[number];
 
 export const ACTIVE_STATUSES = ['pending', 'accepted'] as const;
-export const CONTACT_AFTER_COMPLETION_MS = 48 * HOUR_MS;
+const CONTACT_AFTER_COMPLETION_MS = 48 * HOUR_MS;
 
 export interface BookingState {
   status: BookingStatus;

@@ -6,7 +6,7 @@ export type TripStatus = (typeof TRIP_STATUSES)[number];
 
 export const PRICE_XOF = { min: 100, max: 50_000 } as const;
 export const MAX_STOPS = 5;
-export const MIN_NOTICE_MS = 30 * MINUTE_MS;
+const MIN_NOTICE_MS = 30 * MINUTE_MS;
 export const MAX_DAYS_AHEAD = 366;
 export const DONE_AFTER_MS = 12 * HOUR_MS;
 /** Two pins closer than this are the same place. */
@@ -76,7 +76,7 @@ export function closedProblem(
 }
 
 /** Accepted passengers rely on the route, the time and the price. */
-export const termsAreLocked = (trip: TripState): boolean => seatsTaken(trip) > 0;
+const termsAreLocked = (trip: TripState): boolean => seatsTaken(trip) > 0;
 
 export function routeChanges(before: Itinerary, after: Itinerary): boolean {
   const key = (itinerary: Itinerary): string =>
