@@ -48,24 +48,27 @@ export class Lexicon {
   corrections(typed: string): string[] {
     if (typed.length < SHORTEST_WORD_WITH_A_SLIP) return [typed];
     const found = new Set<string>();
-    const attempt = (prefix: string, from: number): void => {
-      if (this.terms[this.firstFrom(prefix, from)]?.startsWith(prefix)) found.add(prefix);
+    const attempt = (prefix: string, from: number, to: number): void => {
+      if (this.terms[this.firstFrom(prefix, from, to)]?.startsWith(prefix)) found.add(prefix);
     };
-    for (let i = 0; i < typed.length; i++) {
+    // The slip is at `i`, so the terms in question are those that start with what precedes it.
+    for (let i = 0, first = 0, end = this.terms.length; i < typed.length && first < end; i++) {
       const head = typed.slice(0, i);
-      const [here, rest] = [typed.charAt(i), typed.slice(i + 1)];
-      let t = this.firstFrom(head);
-      attempt(head + rest, t);
+      const here = typed.charAt(i);
+      const rest = typed.slice(i + 1);
+      attempt(head + rest, first, end);
       if (rest === '') break;
-      attempt(head + rest.charAt(0) + here + rest.slice(1), t);
+      attempt(head + rest.charAt(0) + here + rest.slice(1), first, end);
       // Only letters that really follow the head in some term are worth trying.
-      if (this.terms[t] === head) t++;
-      for (let term = this.terms[t]; term?.startsWith(head); term = this.terms[t]) {
-        const stem = term.slice(0, i + 1);
-        if (term[i] !== here) attempt(stem + rest, t);
-        attempt(stem + here + rest, t);
-        t = this.firstFrom(stem + AFTER_EVERY_LETTER, t);
+      for (let t = this.terms[first] === head ? first + 1 : first; t < end;) {
+        const stem = (this.terms[t] as string).slice(0, i + 1);
+        const next = this.firstFrom(stem + AFTER_EVERY_LETTER, t, end);
+        if (stem[i] !== here) attempt(stem + rest, t, next);
+        attempt(stem + here + rest, t, next);
+        t = next;
       }
+      first = this.firstFrom(head + here, first, end);
+      end = this.firstFrom(head + here + AFTER_EVERY_LETTER, first, end);
     }
     return [...found];
   }
@@ -75,9 +78,8 @@ export class Lexicon {
   }
 
   /** The position of the first term that does not sort before `text`. */
-  private firstFrom(text: string, low = 0): number {
+  private firstFrom(text: string, low = 0, high = this.terms.length): number {
     const { terms } = this;
-    let high = terms.length;
     while (low < high) {
       const middle = (low + high) >> 1;
       if ((terms[middle] as string) < text) low = middle + 1;

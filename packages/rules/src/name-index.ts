@@ -1,7 +1,6 @@
 import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from './geo';
 import { Lexicon } from './lexicon';
 import { nameTails, queryTokens } from './names';
-import type { Bounds } from './point-index';
 
 /** Which comes first among equally good matches. */
 export const STANDING = { town: 0, locality: 1, spot: 2 } as const;
@@ -29,7 +28,8 @@ const MAX_TOKENS = 16;
 
 type Spellings = (lexicon: Lexicon, token: string) => string[];
 const asTyped: Spellings = (_lexicon, token) => [token];
-const corrected: Spellings = (lexicon, token) => lexicon.corrections(token);
+const corrected: Spellings = (lexicon, token) =>
+  lexicon.startingWith(token).length > 0 ? [token] : lexicon.corrections(token);
 
 const sizeOf = (runs: Uint32Array[]): number => runs.reduce((sum, run) => sum + run.length, 0);
 
@@ -130,31 +130,41 @@ export class NameIndex {
     const { standings, lats, lngs } = this;
     // After a few letters, the station down the road is likelier than a distant village.
     const lowest = match === MATCH.start ? STANDING.locality : STANDING.spot;
-    // Once `hits` is full, what stands no better than its last and lies outside this box is out.
-    let [worstStanding, south, north, west, east] = [STANDING.spot + 1, 0, 0, 0, 0];
+    const nearLat = toGrid(near.lat);
+    const nearLng = toGrid(near.lng);
+    // Once `hits` is full, what stands no better than its last and lies beyond this reach is out.
+    let worstStanding = STANDING.spot + 1;
+    let reach = 0;
     for (const run of runs) {
       for (let i = 0, end = run.length; i < end; i++) {
         const entry = run[i] as number;
-        if ((standings[entry] as number) >= worstStanding) {
-          const lat = lats[entry] as number;
-          if (lat < south || lat > north) continue;
-          const lng = lngs[entry] as number;
-          if (lng < west || lng > east) continue;
+        const standing = standings[entry] as number;
+        if (standing >= worstStanding) {
+          const north = (lats[entry] as number) - nearLat;
+          if (north > reach || -north > reach) continue;
+          const east = (lngs[entry] as number) - nearLng;
+          if (east > reach || -east > reach) continue;
         }
-        const rank = match + Math.min(standings[entry] as number, lowest);
+        const rank = match + (standing < lowest ? standing : lowest);
         const hit = { entry, rank, distanceM: distanceM(near, this.entries[entry] as Named) };
-        let at = hits.length;
-        while (at > 0 && compareHits(hit, hits[at - 1] as NameHit) < 0) at--;
-        if (at === limit || hits.some((other) => other.entry === entry)) continue;
-        hits.splice(at, 0, hit);
-        if (hits.length > limit) hits.pop();
-        const worst = hits[limit - 1];
+        const worst = insert(hits, hit, limit);
         if (!worst) continue;
         worstStanding = worst.rank - match;
-        ({ south, north, west, east } = boxAround(near, worst.distanceM));
+        reach = reachOf(near, worst.distanceM);
       }
     }
   }
+}
+
+/** Puts a hit in its place, unless it is too poor or already there. Returns the last of a full list. */
+function insert(hits: NameHit[], hit: NameHit, limit: number): NameHit | undefined {
+  let at = hits.length;
+  while (at > 0 && compareHits(hit, hits[at - 1] as NameHit) < 0) at--;
+  if (at === limit) return undefined;
+  for (let i = 0; i < at; i++) if ((hits[i] as NameHit).entry === hit.entry) return undefined;
+  for (let i = Math.min(hits.length, limit - 1); i > at; i--) hits[i] = hits[i - 1] as NameHit;
+  hits[at] = hit;
+  return hits[limit - 1];
 }
 
 export const compareHits = (a: Omit<NameHit, 'entry'>, b: Omit<NameHit, 'entry'>): number =>
@@ -163,15 +173,9 @@ export const compareHits = (a: Omit<NameHit, 'entry'>, b: Omit<NameHit, 'entry'>
 /** Degrees as whole numbers, which an interpreter compares without allocating. */
 const toGrid = (degrees: number): number => Math.round(degrees * 1e5);
 
-/** A box, in grid units, that holds every point within a distance. */
-function boxAround({ lat, lng }: Point, metres: number): Bounds {
-  const height = metres / METRES_PER_DEGREE + 1e-4;
-  const narrowest = Math.cos(Math.min(90, Math.abs(lat) + height) * RADIANS_PER_DEGREE);
-  const width = Math.min(360, height / narrowest);
-  return {
-    south: toGrid(lat - height),
-    north: toGrid(lat + height),
-    west: toGrid(lng - width),
-    east: toGrid(lng + width),
-  };
+/** Half the side of a square, in grid units, that holds every point within a distance. */
+function reachOf(centre: Point, metres: number): number {
+  const degrees = metres / METRES_PER_DEGREE + 1e-4;
+  const narrowest = Math.cos(Math.min(90, Math.abs(centre.lat) + degrees) * RADIANS_PER_DEGREE);
+  return toGrid(Math.min(360, degrees / narrowest));
 }

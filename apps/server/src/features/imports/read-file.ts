@@ -19,6 +19,10 @@ const decode = (bytes: Buffer): string =>
 
 const isJson = (text: string): boolean => /^\s*(\{|\[\s*[{\]])/.test(text);
 
+/** A web page, a PDF, or something binary such as an image. */
+const isNoTable = (text: string): boolean =>
+  /^\s*(<|%PDF)/.test(text) || text.slice(0, 16).includes('\0');
+
 function withinLimits<Field extends string>(source: Source<Field>): Source<Field> {
   if (source.rows.length === 0) throw new Problem('empty_file');
   if (source.rows.length > MAX_IMPORT_ROWS) throw new Problem('too_many_rows');
@@ -48,7 +52,7 @@ export async function readRows<Field extends string>(
   // DOS programs end a text file with Ctrl-Z.
   const text = decode(bytes.at(-1) === 0x1a ? bytes.subarray(0, -1) : bytes);
   if (isJson(text)) return withinLimits(readGeoJson(text, layout.headings));
-  if (/^\s*(<|%PDF)/.test(text) || text.includes('\0')) throw new Problem('unreadable_file');
+  if (isNoTable(text)) throw new Problem('unreadable_file');
   const sheet = readCsv(text, (cells) => recognise(cells, layout.headings).positions.size);
   return withinLimits(readTable([sheet], layout));
 }

@@ -7,9 +7,25 @@ import type { Source, SourceRow } from './source-row';
 /** Each costs memory far beyond its one byte. A 32 MB file of real coordinates has half as many. */
 const MAX_BRACKETS = 3_000_000;
 const MAX_PROPERTIES = 500;
+const MULTI_POLYGON_DEPTH = 4;
+
+/** Converters from spreadsheets often leave coordinates in quotation marks. */
+function numbersIn(value: unknown, depth = 0): unknown {
+  if (typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value)) return Number(value);
+  return Array.isArray(value) && depth < MULTI_POLYGON_DEPTH
+    ? value.map((item) => numbersIn(item, depth + 1))
+    : value;
+}
 
 const feature = z.object({
-  geometry: z.unknown().optional(),
+  geometry: z
+    .looseObject({
+      coordinates: z
+        .unknown()
+        .optional()
+        .transform((it) => numbersIn(it)),
+    })
+    .nullish(),
   id: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()).nullish(),
 });

@@ -78,6 +78,8 @@ describe('one station, however it was saved', () => {
           [null, ...ROW.toSpliced(2, 3, 6.3654, 2.4183, 2290197123456)],
         ],
       }),
+      'a closing total': csv(HEADER, ROW, ['Total : 1']),
+      'quoted GeoJSON coordinates': geojson(point('2.4183', '6.3654')),
       'a GeoJSON point': geojson(point(2.4183, 6.3654, 12)),
     }),
   )('%s', async (_, file) => {
@@ -108,6 +110,8 @@ describe('a refusal names its cause', () => {
     ],
     [{ code: 'unknown_category', value: 'Pharmacie' }, () => withCells({ 1: 'Pharmacie' })],
     [{ code: 'unknown_service', value: 'Vidange' }, () => withCells({ 6: 'Essence et Vidange' })],
+    [{ code: 'missing_value', row: 3 }, () => csv(HEADER, ROW, ['Total', '', '6,4', '2,4'])],
+    [{ code: 'invalid_text', row: 2 }, () => withCells({ 0: 'A\0' })],
     [{ code: 'invalid_phone' }, () => withCells({ 4: '2,2902E+12' })],
     [{ code: 'invalid_hours' }, () => withCells({ 5: 'le matin' })],
     [{ code: 'invalid_text', column: 'Nom' }, () => withCells({ 0: 'x'.repeat(121) })],

@@ -26,6 +26,7 @@ const LAYOUT: Layout<PlaceField> = {
 const NOTHING =
   /^(#?n\/?a|n\/?d|n\/?c|nan|null|none|néant|aucune?|inconnue?s?|unknown|\\N|[-–—?]+)$/i;
 const MAX_CELL_LENGTH = 1000;
+const NORTHERNMOST_LAT = 12.5;
 
 const vertex = z.tuple([z.number(), z.number()], z.unknown());
 const pointLike = z.union([
@@ -123,11 +124,18 @@ function readPlace(
   return { ...rest, category, lat: spot.lat, lng: spot.lng };
 }
 
+/** Total is also a brand of fuel, so the word alone does not make a row a sum. */
+const isSum = ({ cells: { category, ...others } }: SourceRow<PlaceField>): boolean =>
+  !category?.trim() &&
+  Object.values(others).some((cell) => /^total( g[ée]n[ée]ral)?[\s:\d]*$/i.test(cell)) &&
+  !(parseFloat(others.lat ?? others.position ?? '') < NORTHERNMOST_LAT);
+
 export async function readPlaces(bytes: Buffer): Promise<Reading<FilePlace>> {
   const { rows, ignoredColumns } = await readRows(bytes, LAYOUT);
   const reading: Reading<FilePlace> = { entries: [], problems: [], ignoredColumns };
   const add = onceEach(reading, (place) => id.safeParse(place.ref).data ?? fileKeyOf(place));
   for (const source of rows) {
+    if (source === rows.at(-1) && rows.length > 1 && !source.geometry && isSum(source)) break;
     if (source.problem) reading.problems.push(source.problem);
     const place = source.problem ? undefined : readPlace(source, reading.problems);
     if (place) add(source.row, place);
