@@ -84,9 +84,9 @@ function news(place: FilePlace, held: PlaceRecord | undefined, isExport: boolean
   for (const field of ['name', 'brand', 'address', 'phone', 'hours'] as const) {
     const [stated, stored] = [place[field], held?.[field]];
     const retyped = typeof stored === 'string' && tidyText(stored) === stated;
-    if (retyped || (!stated && !blankClears)) delete facts[field];
+    if (retyped || (!stated && !blankClears)) facts[field] = undefined;
   }
-  if (!isExport && place.services?.length === 0) delete facts.services;
+  if (!isExport && place.services?.length === 0) facts.services = undefined;
   return facts;
 }
 
