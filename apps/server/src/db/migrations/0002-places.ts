@@ -37,12 +37,13 @@ create table places (
   revision integer not null
 );
 create index on places (revision, id);
+create index on places (lat, lng);
 create index on places (closed, sort_name, id);
 create index on places (closed, category, sort_name, id);
 create index on places using gin (search_words);
 
 create table place_sources (
-  source_id text primary key,
+  source_id text collate "C" primary key,
   place_id uuid not null references places on delete cascade
 );
 create index on place_sources (place_id);

@@ -2,14 +2,14 @@ import type { ImportAction } from '@carpool/contract/imports/schemas';
 import type { PlaceSource } from '@carpool/contract/places/admin-schemas';
 import type { Gazetteer } from '@carpool/rules/gazetteer';
 import { USUAL_SERVICES } from '@carpool/rules/place';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import { nextRevision, recordDeletions } from '../../platform/catalogue';
 import type { Tx } from '../../platform/store';
 import { saveRecords, selectRecords } from './queries';
 import { blankRecord, located, withFacts, type NewPlaceFacts, type PlaceRecord } from './record';
 
-/** Every stored place, closed and merged ones included. */
+/** Stored places, closed and merged ones included. */
 export interface StoredPlaces {
   byId: Map<string, PlaceRecord>;
   bySourceId: Map<string, PlaceRecord>;
@@ -24,10 +24,19 @@ export interface PlannedPlace {
   newSourceId?: string;
 }
 
-export async function loadStoredPlaces(db: Db): Promise<StoredPlaces> {
-  const byId = new Map((await selectRecords(db).execute()).map((record) => [record.id, record]));
+/** All of them, or those with the given ids. */
+export async function loadStoredPlaces(db: Db, ids?: string[]): Promise<StoredPlaces> {
+  const wanted = (column: string): Expression<boolean> =>
+    ids ? sql`${sql.ref(column)} in (select unnest(${ids}::uuid[]))` : sql`true`;
+  const records = await selectRecords(db).where(wanted('id')).execute();
+  const sources = await db
+    .selectFrom('placeSources')
+    .selectAll()
+    .where(wanted('placeId'))
+    .execute();
+  const byId = new Map(records.map((record) => [record.id, record]));
   const bySourceId = new Map<string, PlaceRecord>();
-  for (const { sourceId, placeId } of await db.selectFrom('placeSources').selectAll().execute()) {
+  for (const { sourceId, placeId } of sources) {
     const record = byId.get(placeId);
     if (record) bySourceId.set(sourceId, record);
   }

@@ -1,6 +1,9 @@
-import { distanceM } from '@carpool/rules/geo';
+import { id } from '@carpool/contract/shapes';
+import { distanceM, METRES_PER_DEGREE } from '@carpool/rules/geo';
 import { nameKey, tidyText } from '@carpool/rules/names';
 import { PointIndex } from '@carpool/rules/point-index';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database';
 import { lockCollection } from '../../platform/catalogue';
 import type { Tx } from '../../platform/store';
 import { applyPlan, loadStoredPlaces, planPlace } from './apply-import';
@@ -19,7 +22,8 @@ export type FilePlace = NewPlaceFacts & {
 const NAMESAKE_WITHIN_M = 50;
 /** Codes such as 1, 2, 3 recur between files, so a code is believed only with a likeness. */
 const SAME_CODE_WITHIN_M = { renamed: 50, moved: 2000 };
-const MOST_CANDIDATES = 8;
+/** For each row. They bound the work where a file has put thousands of places on one spot. */
+const [MOST_LOADED, MOST_CANDIDATES] = [100, 8];
 
 const codeOf = ({ ref }: FilePlace): string => `file:${encodeURIComponent(ref)}`;
 
@@ -35,6 +39,32 @@ export const fileKeyOf = (place: FilePlace): string =>
 
 const sameName = (place: FilePlace, held: PlaceRecord): boolean =>
   nameKey(place.name ?? '') === nameKey(held.name);
+
+/** The places that some row could be, so that a small file costs little however large the table. */
+async function candidateIds(db: Db, places: FilePlace[]): Promise<string[]> {
+  const reach = (1.1 * NAMESAKE_WITHIN_M) / METRES_PER_DEGREE;
+  const column = (valueOf: (place: FilePlace) => string | number): unknown[] => places.map(valueOf);
+  // In byte order, "}" comes straight after the "|" that ends a code.
+  const { rows } = await sql<{ id: string }>`
+    select distinct found.id
+    from unnest(
+      ${column(fileKeyOf)}::text[], ${column((it) => (it.ref ? codeOf(it) : ''))}::text[],
+      ${column((it) => it.lat)}::float8[], ${column((it) => it.lng)}::float8[]
+    ) as file (key, code, lat, lng), lateral (
+      select place_id as id from place_sources where source_id = key
+      union all (
+        select place_id from place_sources
+        where source_id > code || '|' and source_id < code || '}' limit ${MOST_LOADED})
+      union all (
+        select id from places
+        where places.lat between file.lat - ${reach} and file.lat + ${reach}
+          and places.lng between file.lng - ${reach} and file.lng + ${reach} limit ${MOST_LOADED})
+    ) found`.execute(db);
+  return [
+    ...rows.map((row) => row.id),
+    ...places.flatMap(({ ref }) => id.safeParse(ref).data ?? []),
+  ];
+}
 
 /** Finds each row's stored place. Surer evidence goes first, and no place is given to two rows. */
 function match(
@@ -52,7 +82,7 @@ function match(
     (place) => [bySourceId.get(fileKeyOf(place))],
     (place) =>
       (place.ref ? (byCode.get(codeOf(place)) ?? []) : [])
-        .slice(-MOST_CANDIDATES)
+        .slice(-MOST_LOADED)
         .filter(
           (held) =>
             distanceM(place, held) <=
@@ -97,7 +127,7 @@ export async function importFilePlaces(
   { dryRun = false } = {},
 ): Promise<PlannedPlace[]> {
   if (!dryRun) await lockCollection(tx.db, 'places');
-  const stored = await loadStoredPlaces(tx.db);
+  const stored = await loadStoredPlaces(tx.db, await candidateIds(tx.db, places));
   const gazetteer = await loadGazetteer(tx.db);
   const matches = match(places, stored);
   const plan = places.map((place, i): PlannedPlace => {

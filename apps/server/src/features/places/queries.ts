@@ -1,5 +1,5 @@
 import { ApiError } from '@carpool/contract/errors';
-import { nameKey, nameTails } from '@carpool/rules/names';
+import { nameKey, nameTails, nameWords } from '@carpool/rules/names';
 import { serviceIdOf } from '@carpool/rules/place';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonb, type Db } from '../../db/database';
@@ -44,7 +44,8 @@ function toRow(record: PlaceRecord): object {
     record.locality,
     record.city,
   ]
-    .flatMap(nameTails)
+    // Tails are nearly all unique. Plain words let the planner see which searches are broad.
+    .flatMap((text) => [...nameTails(text), ...nameWords(text)])
     .map((tail) => tail.slice(0, SEARCH_WORD_LENGTH));
   return {
     ...columns,
