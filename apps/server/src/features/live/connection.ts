@@ -35,12 +35,12 @@ export class Connection {
     private readonly platform: Pick<Platform, 'store' | 'clock'>,
   ) {
     socket.on('message', (data: Buffer) => this.#receive(data));
-    socket.on('close', () =>
-      this.#enqueue(() => {
+    socket.on('close', () => {
+      void this.#enqueue(() => {
         this.#subscribe([]);
         this.#become(null);
-      }),
-    );
+      });
+    });
   }
 
   /** Checks the token again. Nothing private reaches the socket until that is done. */
