@@ -1,10 +1,17 @@
+import type { DriverDocument } from '@carpool/contract/drivers/schemas';
 import { ApiError } from '@carpool/contract/errors';
 import { toIso } from '@carpool/rules/time';
+import type { RawBuilder } from 'kysely';
 import { jsonb } from '../../db/database';
 import type { AnyHandler, AnyRequest } from '../../http/register';
 import type { Platform } from '../../platform/platform';
 
 type Details = Record<string, string | number | boolean>;
+
+interface Filing {
+  subjectId?: string;
+  details?: RawBuilder<Details>;
+}
 
 const MAX_TEXT = 300;
 
@@ -23,6 +30,14 @@ function detailsOf({ params, query, body, file }: AnyRequest): Details {
 
 const idOf = (value: unknown): string | undefined => (value as { id?: string } | undefined)?.id;
 
+/** A document's row goes when it is replaced, so its review is filed under its owner. */
+function filingOf(result: unknown, subjectId: string | undefined, details: Details): Filing {
+  const { ownerId, kind } = (result ?? {}) as Partial<DriverDocument>;
+  return ownerId && kind
+    ? { subjectId: ownerId, details: jsonb({ ...details, kind }) }
+    : { subjectId: subjectId ?? idOf(result) };
+}
+
 /**
  * Records each call of an administrator's handler. The entry is written first and withdrawn if
  * the call is refused, so that not even a crash leaves an action unrecorded.
@@ -34,13 +49,14 @@ export function audited(
 ): AnyHandler {
   return async (request) => {
     const subjectId = idOf(request.params);
+    const details = detailsOf(request);
     const { id } = await store.db
       .insertInto('auditEntries')
       .values({
         adminId: request.caller?.id,
         action,
         subjectId,
-        details: jsonb(detailsOf(request)),
+        details: jsonb(details),
         createdAt: toIso(clock.now()),
       })
       .returning('id')
@@ -49,7 +65,7 @@ export function audited(
       const result = await handler(request);
       await store.db
         .updateTable('auditEntries')
-        .set({ confirmed: true, subjectId: subjectId ?? idOf(result) })
+        .set({ confirmed: true, ...filingOf(result, subjectId, details) })
         .where('id', '=', id)
         .execute();
       return result;

@@ -11,7 +11,7 @@ const idsIn = ({ subjectId, details }: { subjectId: string | null; details: obje
     (value) => idSchema.safeParse(value).data ?? [],
   );
 
-/** A document, a report or a request stands for the people and the place that it is about. */
+/** A report or a request stands for the people and the place that it is about. */
 async function subjectsOf(
   db: Db,
   ids: string[],
@@ -20,7 +20,6 @@ async function subjectsOf(
   const { rows } = await sql<AuditSubject & { mentionedAs: string }>`
     with mentions (mentioned_as, id) as (
       select id, id from unnest(${ids}::uuid[]) as id
-      union all select id, owner_id from documents where id = ${mentioned}
       union all select id, reported_id from reports where id = ${mentioned}
       union all select id, unnest(array[user_id, place_id]) from place_claims where id = ${mentioned}
     )
