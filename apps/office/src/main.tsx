@@ -17,7 +17,7 @@ createRoot(document.body.appendChild(document.createElement('div'))).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
     <QueryClientProvider client={queryClient}>
       <RouterProvider router={router} />
-      <Notifications limit={3} position="bottom-right" />
+      <Notifications limit={3} position="top-center" />
     </QueryClientProvider>
   </MantineProvider>,
 );

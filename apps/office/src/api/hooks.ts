@@ -1,4 +1,5 @@
 import type { List } from '@carpool/contract/shapes';
+import { SECOND_MS } from '@carpool/rules/time';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -8,6 +9,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from './client';
+
+/** How soon something that has just arrived shows in a queue and its count. */
+export const QUEUE_REFRESH_MS = 30 * SECOND_MS;
 
 type Api = typeof api;
 type Input<Name extends keyof Api> = NonNullable<Parameters<Api[Name]>[0]>;

@@ -62,7 +62,8 @@ export function Frame({ me }: { me: User }): ReactNode {
           <Outlet />
         </Stack>
       </Stack>
-      <ScrollRestoration />
+      {/* Every page that is opened directly has the same key. */}
+      <ScrollRestoration getKey={({ key, pathname }) => key + pathname} />
     </div>
   );
 }

@@ -3,7 +3,7 @@ import { Box, Divider, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
-import { useOverview } from '../features/overview/queries';
+import { useWaiting } from '../features/overview/queries';
 import { SignOutButton } from '../features/sign-in/sign-out-button';
 import { formatNumber, nameOfPerson } from '../i18n/format';
 import { Plate } from '../ui/plate';
@@ -13,7 +13,7 @@ import { SECTIONS } from './sections';
 
 export function Menu({ me, onChoose }: { me: User; onChoose?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const waiting = useOverview().data?.waiting;
+  const waiting = useWaiting().data;
   return (
     <Stack justify="space-between" h="100%" p="xs">
       <Stack component="nav" aria-label={t('menu')} gap={2}>

@@ -1,4 +1,4 @@
-import type { Overview } from '@carpool/contract/office/schemas';
+import type { Waiting } from '@carpool/contract/office/schemas';
 import {
   IconFileImport,
   IconFlag,
@@ -18,7 +18,7 @@ interface Section {
   name: keyof typeof common.en.sections;
   path: string;
   icon: Icon;
-  queue?: keyof Overview['waiting'];
+  queue?: keyof Waiting;
 }
 
 export const SECTIONS: Section[] = [

@@ -1,7 +1,8 @@
 import { Box, Grid, Stack } from '@mantine/core';
+import { useInterval } from '@mantine/hooks';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Pages } from '../api/hooks';
+import { QUEUE_REFRESH_MS, type Pages } from '../api/hooks';
 import { Board } from './board';
 import { ListRow, type RowSummary } from './list-row';
 import { Empty, Loaded, ShowMore } from './states';
@@ -29,6 +30,9 @@ export function Queue<Row extends { id: string }>({
   const open = rows.find(({ id }) => id === chosenId) ?? (prompt ? undefined : rows[0]);
   const detail = useRef<HTMLDivElement>(null);
   const held = useRef(false);
+  useInterval(() => void pages.refetch({ cancelRefetch: false }), QUEUE_REFRESH_MS, {
+    autoInvoke: true,
+  });
 
   // The pressed button goes with its item; without this a keyboard would start again from the top.
   useEffect(() => {

@@ -50,6 +50,8 @@ const variablesOf = (palette: Palette): Record<string, string> => ({
   '--mantine-color-placeholder': palette.textMuted,
   '--mantine-color-anchor': palette.link,
   '--mantine-color-error': palette.danger,
+  '--mantine-color-disabled': palette.rule,
+  '--mantine-color-disabled-color': palette.textMuted,
   '--mantine-color-default-border': palette.rule,
   '--mantine-primary-color-filled': palette.link,
   // Mantine paints fields, menus, rules and ticks with these shades of its own scales.

@@ -10,16 +10,24 @@ import {
   overview,
   suspension,
   USER_GROUPS,
+  waiting,
 } from './schemas';
 
 const adminAction = { method: 'POST', access: 'admin', params: byId } as const;
 
 export const officeEndpoints = defineEndpoints({
+  countWaiting: {
+    method: 'GET',
+    path: '/admin/waiting',
+    access: 'admin',
+    summary: 'How much waits for an administrator in each queue',
+    output: waiting,
+  },
   getOverview: {
     method: 'GET',
     path: '/admin/overview',
     access: 'admin',
-    summary: 'What waits for an administrator, and how many stations have fresh stock',
+    summary: 'The size of the service, and how many stations have fresh stock',
     output: overview,
   },
   listMessages: {

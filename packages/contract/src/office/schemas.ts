@@ -7,8 +7,15 @@ const count = z.number().int();
 export const person = user.pick({ id: true, phone: true, displayName: true });
 export type Person = z.infer<typeof person>;
 
+export const waiting = z.object({
+  documents: count,
+  claims: count,
+  reports: count,
+  messages: count,
+});
+export type Waiting = z.infer<typeof waiting>;
+
 export const overview = z.object({
-  waiting: z.object({ documents: count, claims: count, reports: count, messages: count }),
   places: count,
   stations: count,
   /** Stations whose stock a manager has confirmed in the last 24 hours. */

@@ -1,6 +1,7 @@
 import type { AuditEntry } from '@carpool/contract/office/schemas';
 import { currentLanguage } from '../../i18n/i18n';
 import { audit } from '../../i18n/words/audit';
+import { documents } from '../../i18n/words/documents';
 import { places } from '../../i18n/words/places';
 
 type Words = Record<string, string | undefined>;
@@ -14,14 +15,17 @@ const CODED_FIELDS = ['status', 'kind', 'category'];
 /** The fields that mean something to a reader; ids and the like have no words and are left out. */
 export function describeDetails(details: AuditEntry['details']): string {
   const language = currentLanguage();
-  const labels: Words = audit[language].fields;
-  const values: Words = { ...audit[language].values, ...places[language].categories };
+  const values: Words = {
+    ...audit[language].values,
+    ...places[language].categories,
+    ...documents[language].kinds,
+  };
   const revoked = details.expectedStatus === 'approved' && details.status === 'rejected';
-  return Object.entries(revoked ? { ...details, status: 'revoked' } : details)
-    .filter(([field, value]) => labels[field] && value !== '')
-    .map(([field, value]) => {
-      const shown = (CODED_FIELDS.includes(field) && values[String(value)]) || value;
-      return `${labels[field]} ${shown}`;
+  const shown: typeof details = revoked ? { ...details, status: 'revoked' } : details;
+  return Object.entries(audit[language].fields)
+    .flatMap(([field, label]) => {
+      const value = String(shown[field] ?? '');
+      return value ? `${label} ${(CODED_FIELDS.includes(field) && values[value]) || value}` : [];
     })
     .join(' · ');
 }

@@ -99,6 +99,7 @@ export function FileImport({ kind }: { kind: ImportKind }): ReactNode {
               <Refusal error={apply.error} />
             </>
           )}
+          {!!report.kept && <Notice paint="plain">{t('kept', { count: report.kept })}</Notice>}
           {report.ignoredColumns.length > 0 && (
             <Notice paint="plain">
               {t('ignored', { columns: report.ignoredColumns.join(', ') })}

@@ -1,7 +1,8 @@
 import type { Overview } from '@carpool/contract/office/schemas';
-import { Group, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Group, Progress, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReply } from '../../api/hooks';
 import { formatNumber } from '../../i18n/format';
 import { Board } from '../../ui/board';
 import { Figures } from '../../ui/facts';
@@ -9,7 +10,7 @@ import { PageLink } from '../../ui/links';
 import { Page } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { RecentActions } from '../audit/parts';
-import { useOverview } from './queries';
+import { useWaiting } from './queries';
 import { QueueTiles } from './queue-tiles';
 
 function FreshStock({ stations, freshStations }: Overview): ReactNode {
@@ -38,41 +39,43 @@ function FreshStock({ stations, freshStations }: Overview): ReactNode {
   );
 }
 
+function Size({ places, users, upcomingTrips }: Overview): ReactNode {
+  const { t } = useTranslation('overview');
+  return (
+    <Board title={t('service.title')}>
+      <Figures
+        figures={[
+          [t('service.places'), places],
+          [t('service.users'), users],
+          [t('service.trips'), upcomingTrips],
+        ]}
+      />
+      <Text size="sm" c="dimmed">
+        {t('service.missing')} <PageLink to="/places/new">{t('service.action')}</PageLink>
+      </Text>
+    </Board>
+  );
+}
+
 export function OverviewPage(): ReactNode {
   const { t } = useTranslation(['overview', 'common']);
-  const overview = useOverview();
-  const waiting = Object.values(overview.data?.waiting ?? {}).reduce(
-    (sum, count) => sum + count,
-    0,
-  );
+  const waiting = useWaiting().data;
+  const count = Object.values(waiting ?? {}).reduce((sum, each) => sum + each, 0);
   return (
     <Page
       title={t('common:sections.overview')}
-      lead={overview.data && (waiting > 0 ? t('waiting', { count: waiting }) : t('nothingWaiting'))}
+      lead={waiting && (count > 0 ? t('waiting', { count }) : t('nothingWaiting'))}
     >
-      <Loaded query={overview}>
-        {(data) => (
-          <Stack>
-            <QueueTiles waiting={data.waiting} />
-            <SimpleGrid cols={{ base: 1, sm: 2 }}>
-              <FreshStock {...data} />
-              <Board title={t('service.title')}>
-                <Figures
-                  figures={[
-                    [t('service.places'), data.places],
-                    [t('service.users'), data.users],
-                    [t('service.trips'), data.upcomingTrips],
-                  ]}
-                />
-                <Text size="sm" c="dimmed" mt="auto">
-                  {t('service.missing')} <PageLink to="/places/new">{t('service.action')}</PageLink>
-                </Text>
-              </Board>
-            </SimpleGrid>
-            <RecentActions />
-          </Stack>
+      {waiting && <QueueTiles waiting={waiting} />}
+      <Loaded query={useReply('getOverview', {})}>
+        {(overview) => (
+          <SimpleGrid cols={{ base: 1, sm: 2 }}>
+            <FreshStock {...overview} />
+            <Size {...overview} />
+          </SimpleGrid>
         )}
       </Loaded>
+      <RecentActions />
     </Page>
   );
 }

@@ -1,7 +1,6 @@
-import type { Overview } from '@carpool/contract/office/schemas';
-import { SECOND_MS } from '@carpool/rules/time';
+import type { Waiting } from '@carpool/contract/office/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useReply } from '../../api/hooks';
+import { QUEUE_REFRESH_MS, useReply } from '../../api/hooks';
 
-export const useOverview = (): UseQueryResult<Overview> =>
-  useReply('getOverview', {}, { refetchInterval: 30 * SECOND_MS });
+export const useWaiting = (): UseQueryResult<Waiting> =>
+  useReply('countWaiting', {}, { refetchInterval: QUEUE_REFRESH_MS });

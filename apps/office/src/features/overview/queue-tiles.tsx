@@ -1,4 +1,4 @@
-import type { Overview } from '@carpool/contract/office/schemas';
+import type { Waiting } from '@carpool/contract/office/schemas';
 import { Group, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
 import { IconArrowRight, IconCheck } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ const QUEUES = [
   ['messages', '/messages'],
 ] as const;
 
-export function QueueTiles({ waiting }: Pick<Overview, 'waiting'>): ReactNode {
+export function QueueTiles({ waiting }: { waiting: Waiting }): ReactNode {
   const { t } = useTranslation('overview');
   return (
     <SimpleGrid cols={{ base: 2, sm: 4 }}>

@@ -24,8 +24,8 @@ import {
 const MODES: Record<Shape, string> = { LineString: 'linestring', Polygon: 'polygon' };
 const RESHAPE = { feature: { coordinates: { draggable: true, midpoints: true, deletable: true } } };
 
-function createDraw(map: MapLibre, { coral, board, onPaint }: Palette): TerraDraw {
-  const handles = { closingPointColor: board, closingPointOutlineColor: onPaint };
+function createDraw(map: MapLibre, { coral, sun, onPaint }: Palette): TerraDraw {
+  const handles = { closingPointColor: sun, closingPointOutlineColor: onPaint };
   return new TerraDraw({
     adapter: new TerraDrawMapLibreGLAdapter({ map }),
     modes: [
@@ -39,7 +39,7 @@ function createDraw(map: MapLibre, { coral, board, onPaint }: Palette): TerraDra
           selectedLineStringColor: coral,
           selectedPolygonColor: coral,
           selectedPolygonOutlineColor: coral,
-          selectionPointColor: board,
+          selectionPointColor: sun,
           selectionPointOutlineColor: onPaint,
           midPointColor: coral,
           midPointOutlineColor: onPaint,

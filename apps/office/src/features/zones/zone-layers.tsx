@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { GeoJsonLayers, LABEL_FONT, type Layer } from '../../ui/map/geojson-layers';
 import { usePalette, type Palette } from '../../ui/palette';
 
-export const SOURCE_COLOURS = { admin: 'alarm', posted: 'link', estimated: 'textMuted' } as const;
+export const SOURCE_COLOURS = { admin: 'danger', posted: 'link', estimated: 'textMuted' } as const;
 
 function layersIn(palette: Palette): Layer[] {
   const colour: ExpressionSpecification = ['get', 'colour'];
@@ -22,7 +22,7 @@ function layersIn(palette: Palette): Layer[] {
   const isArea: ExpressionSpecification = ['==', ['geometry-type'], 'Polygon'];
   return [
     { type: 'fill', filter: isArea, paint: { 'fill-color': colour, 'fill-opacity': 0.15 } },
-    { type: 'line', paint: { 'line-color': colour, 'line-width': ['case', isArea, 2, 4] } },
+    { type: 'line', paint: { 'line-color': colour, 'line-width': 3 } },
     { type: 'symbol', filter: isArea, layout: label, paint: lettering },
     {
       type: 'symbol',

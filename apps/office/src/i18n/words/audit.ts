@@ -65,7 +65,7 @@ export const audit = catalogue({
       lng: 'Longitude:',
       limitKmh: 'Limit:',
       file: 'File:',
-      kind: 'Content:',
+      kind: 'Kind:',
     },
     values: {
       approved: 'approved',
@@ -125,7 +125,7 @@ export const audit = catalogue({
       lng: 'Longitude :',
       limitKmh: 'Limite :',
       file: 'Fichier :',
-      kind: 'Contenu :',
+      kind: 'Type :',
     },
     values: {
       approved: 'accord',

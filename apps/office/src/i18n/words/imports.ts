@@ -26,6 +26,8 @@ export const imports = catalogue({
     previewed: 'This is a preview. Nothing has been imported yet.',
     nothingNew: 'This file would change nothing.',
     imported: 'The file is imported. Phones get the changes as soon as they are online.',
+    kept_one: 'One row gives way to a later edit or closure made by a person.',
+    kept_other: '{{count, number}} rows give way to later edits or closures made by a person.',
     ignored: 'Columns not recognised, and so not read: {{columns}}',
     planned: { added: 'To add', updated: 'To update', unchanged: 'Unchanged' },
     done: { added: 'Added', updated: 'Updated', unchanged: 'Unchanged' },
@@ -72,6 +74,9 @@ export const imports = catalogue({
     nothingNew: 'Ce fichier ne changerait rien.',
     imported:
       'Le fichier est importé. Les téléphones reçoivent les changements dès qu’ils sont en ligne.',
+    kept_one: 'Une ligne cède la place à une modification ou une fermeture faite depuis à la main.',
+    kept_other:
+      '{{count, number}} lignes cèdent la place à des modifications ou des fermetures faites depuis à la main.',
     ignored: 'Colonnes non reconnues, donc non lues : {{columns}}',
     planned: { added: 'À ajouter', updated: 'À modifier', unchanged: 'Sans changement' },
     done: { added: 'Ajouts', updated: 'Modifications', unchanged: 'Sans changement' },

@@ -23,8 +23,13 @@ test('the overview counts what waits, and stock stops being fresh after a day', 
   await user.api.createReport({ body: { tripId: (await publish(driver)).id, reason: 'fraud' } });
   await user.api.sendContactMessage({ body });
 
+  expect(await admin.api.countWaiting()).toEqual({
+    documents: 1,
+    claims: 1,
+    reports: 1,
+    messages: 1,
+  });
   expect(await admin.api.getOverview()).toEqual({
-    waiting: { documents: 1, claims: 1, reports: 1, messages: 1 },
     places: 3,
     stations: 2,
     freshStations: 1,
@@ -74,6 +79,7 @@ test('the audit log names who and what each action was about, until an account i
       body: { status: 'rejected', reason: 'Floue' },
     }),
   );
+  await uploadDocument(user);
   await refusal(admin.api.suspendUser(on(admin)));
 
   const log = async (query = {}) =>
@@ -90,7 +96,11 @@ test('the audit log names who and what each action was about, until an account i
   expect(
     (await admin.api.listAuditEntries({ query: { action: 'reviewDocument' } })).items,
   ).toMatchObject([
-    { admin: { id: admin.id }, confirmed: true, details: { status: 'rejected', reason: 'Floue' } },
+    {
+      admin: { id: admin.id },
+      confirmed: true,
+      details: { kind: 'licence', status: 'rejected', reason: 'Floue' },
+    },
   ]);
 
   await user.api.deleteMe();

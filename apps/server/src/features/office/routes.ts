@@ -3,7 +3,7 @@ import type { Feature } from '../../http/feature';
 import type { Platform } from '../../platform/platform';
 import { listAuditEntries } from './audit-log';
 import { listMessages, markMessage } from './messages';
-import { getOverview } from './overview';
+import { countWaiting, getOverview } from './overview';
 import { listUsers } from './user-search';
 import { getAccount, restore, suspend, unlock } from './users';
 
@@ -11,6 +11,7 @@ export function officeFeature({ store, clock }: Platform): Feature<typeof office
   const { db } = store;
   return {
     handlers: {
+      countWaiting: () => countWaiting(db),
       getOverview: () => getOverview(db, clock.now()),
       listMessages: ({ query }) => listMessages(db, query),
       readMessage: ({ params }) => markMessage(db, params.id, 'read', clock.now()),

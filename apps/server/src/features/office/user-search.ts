@@ -4,7 +4,7 @@ import { nameWords } from '@carpool/rules/names';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { rolesColumn } from '../accounts/service';
-import { pageByAge, type Paging } from './keyset';
+import { byAge, pageByAge, type Paging } from './keyset';
 
 /** Whole or partial, with or without its dial code, and with or without Benin's leading 01. */
 function byPhone(digits: string): RawBuilder<boolean> {
@@ -25,7 +25,7 @@ function byPhone(digits: string): RawBuilder<boolean> {
 
 function matching(typed: string): RawBuilder<boolean> {
   const words = nameWords(typed);
-  if (words.length === 0) return sql.lit(typed === '');
+  if (words.length === 0) return sql`false`;
   if (/^\d+$/.test(words.join(''))) return byPhone(words.join(''));
   // The words hold letters and digits only, so none can be read as an operator.
   return sql`name_words(display_name) @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`;
@@ -37,14 +37,31 @@ const GROUPS: Record<UserGroup, RawBuilder<boolean>> = {
   admins: sql`is_admin`,
 };
 
-export function listUsers(
+/** How many pages of users a search reads in order before it turns to the indexes. */
+const GLANCE_PAGES = 12;
+
+/**
+ * A common search fills its page from the next few users, and a rare one has few matches to sort.
+ * PostgreSQL cannot tell which a prefix is, and would read every user in order for a rare one.
+ */
+export async function listUsers(
   db: Db,
   query: Paging & { q: string; group: UserGroup },
 ): Promise<List<Account>> {
-  const found = db
-    .selectFrom('users')
-    .selectAll()
-    .where(GROUPS[query.group])
-    .where(matching(query.q));
-  return pageByAge(found.select(rolesColumn), 'newest', query);
+  const group = db.selectFrom('users').selectAll().where(GROUPS[query.group]);
+  const pageOf = (users: typeof group, condition = sql<boolean>`true`): Promise<List<Account>> =>
+    pageByAge(
+      db.selectFrom(users.as('users')).selectAll().select(rolesColumn).where(condition),
+      'newest',
+      query,
+    );
+  if (!query.q) return pageOf(group);
+
+  const match = matching(query.q);
+  const glance = await pageOf(
+    byAge(group, 'newest', query.cursor).limit(query.limit * GLANCE_PAGES),
+    match,
+  );
+  // An offset, even of zero, has the matches found on their own, before they are sorted.
+  return glance.nextCursor ? glance : pageOf(group.where(match).offset(0));
 }

@@ -2,10 +2,19 @@ import { MINUTE_MS } from '@carpool/rules/time';
 import { DEMO_CODE } from '@carpool/rules/sign-in';
 import { expect, test } from 'vitest';
 import { bookAndAccept, idsOf, newDriver, on, publish, tripNotices } from '../../../test/carpool';
-import { refusal, signInAt } from '../../../test/clients';
+import { refusal, signInAt, type Api } from '../../../test/clients';
 import { useTestServer } from '../../../test/server';
 
 const server = useTestServer();
+
+async function readAll(
+  api: Api,
+  query: { q?: string; limit: number; cursor?: string },
+): Promise<string[]> {
+  const page = await api.listUsers({ query });
+  const rest = page.nextCursor ? await readAll(api, { ...query, cursor: page.nextCursor }) : [];
+  return [...idsOf(page), ...rest];
+}
 
 test('a user is found by any word of their name and by their number however it is typed', async () => {
   const { api } = await server.admin();
@@ -41,18 +50,23 @@ test('pages list everyone once, newest first, also those who joined in the same 
   server.clock.advance(MINUTE_MS);
   const newest = await server.user();
 
-  const seen: string[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await admin.api.listUsers({ query: { limit: 3, cursor } });
-    seen.push(...idsOf(page));
-    cursor = page.nextCursor;
-  } while (cursor);
-
+  const seen = await readAll(admin.api, { limit: 3 });
   expect(seen[0]).toBe(newest.id);
   expect([seen.length, new Set(seen).size]).toEqual([8, 8]);
   expect(idsOf(await admin.api.listUsers({ query: { group: 'admins' } }))).toEqual([admin.id]);
   expect(await refusal(admin.api.listUsers({ query: { cursor: 'x' } }))).toBe('invalid_input');
+});
+
+test('a search pages through every match, whether they are close together or far apart', async () => {
+  const { api } = await server.admin();
+  const wanted: string[] = [];
+  for (let i = 0; i < 30; i++) {
+    server.clock.advance(MINUTE_MS);
+    const matches = i === 0 || i > 26;
+    const { id } = await server.user({ name: matches ? 'Compte cherché' : 'Compte test' });
+    if (matches) wanted.unshift(id);
+  }
+  expect(await readAll(api, { q: 'cherche', limit: 1 })).toEqual(wanted);
 });
 
 test('suspension ends tokens and sockets, cancels trips and bookings, and can be lifted', async () => {
