@@ -28,8 +28,14 @@ function laterReply() {
 }
 
 /** The copy as a fresh launch of the app finds it. */
-function launch(format = 1) {
-  const copy = createSyncedCopy({ name: 'zones', format, fetchPage, contents: listContents<Item> });
+function launch(options = {}) {
+  const copy = createSyncedCopy({
+    name: 'zones',
+    format: 1,
+    fetchPage,
+    contents: listContents<Item>,
+    ...options,
+  });
   return { ...copy, ids: () => copy.useState.getState().data.map(({ id }) => id) };
 }
 
@@ -74,6 +80,17 @@ it('follows pages and deletions, and after a restart asks only for what changed'
   reply({});
   await again.sync();
   expect(cursorsSent()).toEqual([undefined, '1', '2', '3']);
+});
+
+it('saves a quiet catalogue at once, so that a crash or a reload loses no change', async () => {
+  const copy = launch({ saveAtOnce: true });
+  reply({ reset: true, ids: ['a'] }, { ids: ['b'] });
+  await copy.sync();
+  await copy.sync();
+  await tick();
+  const again = launch();
+  await again.open();
+  expect(again.ids()).toEqual(['a', 'b']);
 });
 
 it('spends no data on a copy that is young enough, and keeps its array when nothing changed', async () => {
@@ -133,7 +150,7 @@ it('fetches afresh when the stored copy is of another format, or damaged', async
   await holding('a');
   await leaveApp();
   reply({ reset: true }, { reset: true });
-  await launch(2).sync();
+  await launch({ format: 2 }).sync();
   await leaveApp();
   await largeStorage.set('copy-zones', '{"format":1,"cursor":"held","items":[{"id');
   await launch().sync();

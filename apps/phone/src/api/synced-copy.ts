@@ -39,6 +39,8 @@ interface CopyOptions<Item, Data> {
   name: Collection;
   /** Raise it when a stored item changes shape. */
   format: number;
+  /** For a catalogue that seldom changes, whose saves need not be spaced out. */
+  saveAtOnce?: boolean;
   fetchPage: (cursor: string | undefined) => Promise<SyncPage<Item>>;
   contents: () => Contents<Item, Data>;
 }
@@ -98,7 +100,7 @@ export function createSyncedCopy<Item, Data>(
   function publish(): void {
     useState.setState({ data: shown.contents.snapshot() });
     // Saving before the stored copy is read would replace it with these few items.
-    void open().then(() => file.save('items'));
+    void open().then(() => file.save('items', { now: options.saveAtOnce }));
   }
 
   async function pull(): Promise<void> {

@@ -7,6 +7,7 @@ import { createSyncedCopy, listContents } from '../../api/synced-copy';
 export const zones = createSyncedCopy({
   name: 'zones',
   format: 1,
+  saveAtOnce: true,
   fetchPage: (cursor) => api.syncZones({ query: { cursor } }),
   contents: listContents<PackedZone>,
 });

@@ -31,6 +31,7 @@ export const placesCopy = createSyncedCopy({
 export const localitiesCopy = createSyncedCopy({
   name: 'localities',
   format: 1,
+  saveAtOnce: true,
   fetchPage: (cursor) => api.syncLocalities({ query: { cursor } }),
   contents: listContents<Locality>,
 });
