@@ -1,5 +1,6 @@
 import type { Reading } from '@carpool/rules/reading';
 import type { LocationTaskOptions } from 'expo-location';
+import { Platform } from 'react-native';
 
 type Executor = (body: { data: unknown; error: { code: number } | null }) => Promise<void>;
 
@@ -7,6 +8,7 @@ const executors = new Map<string, Executor>();
 
 const initially = () => ({
   permission: 'granted' as 'granted' | 'denied' | 'undetermined',
+  precise: true,
   servicesEnabled: true,
   position: { lat: 6.3703, lng: 2.3912 },
   /** The system's tasks, which outlive the app. Each has its ongoing notification. */
@@ -20,7 +22,12 @@ export const phoneLocation = initially();
 
 export const resetLocation = () => void Object.assign(phoneLocation, initially());
 
-const answer = async () => ({ status: phoneLocation.permission });
+const answer = async () => ({
+  status: phoneLocation.permission,
+  ...(Platform.OS === 'ios'
+    ? { ios: { accuracy: phoneLocation.precise ? 'full' : 'reduced' } }
+    : { android: { accuracy: phoneLocation.precise ? 'fine' : 'coarse' } }),
+});
 const fixOf = (reading: Partial<Reading>) => ({
   timestamp: reading.atMs ?? Date.now(),
   coords: {

@@ -47,6 +47,14 @@ function levelOf(speedKmh: number, limitKmh: number): SpeedLevel {
 const milder = (a: SpeedLevel, b: SpeedLevel): SpeedLevel =>
   a === 'normal' || b === 'red' ? a : b;
 
+/** Why "--" is shown, given the last fix of any quality. Null when the GPS is not at fault. */
+export function signalFault(fix: Reading | null): 'searching' | 'weak' | 'lost' | null {
+  if (!fix) return 'searching';
+  if (!isAccurate(fix)) return 'weak';
+  // A receiver that stands still may give a good position and no speed.
+  return usableSpeedKmh(fix) === null ? null : 'lost';
+}
+
 /** Lets time pass, on the readings' clock. */
 export function ageSpeed(state: SpeedState, nowMs: number): SpeedState {
   const stale = state.latest !== null && nowMs - state.latest.atMs > STALE_AFTER_MS;

@@ -11,6 +11,7 @@ import { PlacesSync } from '../features/places/parts';
 import { useLanguage } from '../i18n/language';
 import '../platform/space-key';
 import { applySystemLook } from '../platform/system-look';
+import { useColumnWidth } from '../ui/column';
 import { makeStyles, shape, useTheme, useThemeChoice } from '../ui/theme';
 import { linking } from './linking';
 import { Navigator } from './navigator';
@@ -21,6 +22,7 @@ function Shell(): ReactNode {
   const { colors } = useTheme();
   const { choice } = useThemeChoice();
   const language = useLanguage();
+  const width = useColumnWidth();
   useEffect(
     () => applySystemLook({ theme: choice, background: colors.wall, language }),
     [choice, colors, language],
@@ -38,7 +40,7 @@ function Shell(): ReactNode {
   } as const;
   return (
     <View style={styles.window}>
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.column, { width }]}>
         <Navigator />
         <DrivingOverlay />
       </View>
@@ -64,8 +66,6 @@ const useStyles = makeStyles((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.rule },
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: shape.column,
     outlineWidth: shape.outline,
     outlineStyle: 'solid',
     outlineColor: colors.outline,

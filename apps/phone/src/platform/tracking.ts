@@ -48,6 +48,12 @@ async function prepareAndroid(): Promise<void> {
   await untilForeground();
 }
 
+/** A phone lets its user allow an approximate position only: a kilometre off, and with no speed. */
+export async function isApproximate(): Promise<boolean> {
+  const { android, ios } = await Location.getForegroundPermissionsAsync();
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+}
+
 /** A task, because a plain watcher stops as soon as the maps app covers ours. */
 export const gps: PositionSource = {
   async start(wanted) {

@@ -7,6 +7,9 @@ function clearWatch(): void {
   watchId = undefined;
 }
 
+/** A browser does not say, so its poor fixes are left to tell. */
+export const isApproximate = (): Promise<boolean> => Promise.resolve(false);
+
 /** A browser gives positions only while the page is visible. */
 export const gps: PositionSource = {
   start({ onReading, onRevoked }) {

@@ -1,7 +1,8 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { useCommon } from '../i18n/words';
 import { Button } from './button';
+import { useTopmost } from './layers';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
 
@@ -16,10 +17,10 @@ interface Question {
 
 interface Asking {
   question?: Question & { resolve: (confirmed: boolean) => void };
-  hosts: string[];
 }
 
-const useAsking = create<Asking>(() => ({ hosts: [] }));
+const useAsking = create<Asking>(() => ({}));
+const useHosts = create(() => ({ ids: [] as string[] }));
 
 function answer(confirmed: boolean): void {
   useAsking.getState().question?.resolve(confirmed);
@@ -34,15 +35,10 @@ export function confirm(question: Question): Promise<boolean> {
 
 /** The root and each open sheet hold one, because iOS shows a modal only from the topmost. */
 export function ConfirmHost(): ReactNode {
-  const id = useId();
   const t = useCommon();
-  const question = useAsking(({ question, hosts }) => (hosts.at(-1) === id ? question : undefined));
-  useEffect(() => {
-    useAsking.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () =>
-      useAsking.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
-  if (!question) return null;
+  const topmost = useTopmost(useHosts);
+  const { question } = useAsking();
+  if (!topmost || !question) return null;
   const { title, body, confirmLabel, cancelLabel = t('cancel'), destructive } = question;
   return (
     <SheetFrame title={title} onClose={() => answer(false)}>

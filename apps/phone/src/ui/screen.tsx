@@ -94,7 +94,7 @@ export function Screen(props: ScreenFrameProps): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.wall },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   fascia: {
     flexDirection: 'row',
     alignItems: 'center',

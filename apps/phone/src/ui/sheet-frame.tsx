@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommon } from '../i18n/words';
 import { IconButton } from './button';
+import { SheetOverlay } from './overlay';
 import { Stack } from './stack';
 import { Text } from './text';
 import { makeStyles, PaintContext, shape, space } from './theme';
@@ -54,6 +55,7 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetFram
           </PaintContext>
         </View>
       </KeyboardAvoidingView>
+      <SheetOverlay />
     </Modal>
   );
 }

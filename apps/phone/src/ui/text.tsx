@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { SLAB_FONT, type ColorRole } from './palette';
 import { useInk } from './theme';
@@ -22,6 +22,9 @@ const variants = StyleSheet.create({
 /** Slab lettering is large already, and doubled it would break words in two. */
 const SLAB_MAX_SCALE = 1.3;
 
+/** How far the text inside may follow the phone's text size, where it has no room to scroll. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 interface TextProps extends NativeProps {
   variant?: keyof typeof variants;
   /** Ignored on paint, which has one legible ink. */
@@ -31,9 +34,10 @@ interface TextProps extends NativeProps {
 
 export function Text({ variant = 'body', color, center, style, ...rest }: TextProps): ReactNode {
   const base = variants[variant];
+  const limit = useContext(TextScaleLimit);
   return (
     <NativeText
-      maxFontSizeMultiplier={'fontFamily' in base ? SLAB_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={'fontFamily' in base ? SLAB_MAX_SCALE : limit}
       style={[base, { color: useInk(color) }, center && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -1,4 +1,4 @@
-import { inUnit } from '@carpool/rules/speed';
+import { inUnit, signalFault } from '@carpool/rules/speed';
 import { limitOf } from '@carpool/rules/speed-limit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
@@ -32,6 +32,7 @@ export function Bubble(): ReactNode {
   const settings = useDrivingSettings();
   const speedKmh = useSpeedometer(({ speed }) => speed.latest?.speedKmh);
   const level = useSpeedometer(({ speed }) => speed.level);
+  const fault = useSpeedometer(({ speed, reading }) => !speed.latest && signalFault(reading));
   const { limitKmh, source } = limitOf(
     useSpeedometer(({ place }) => place.zone),
     settings,
@@ -39,7 +40,7 @@ export function Bubble(): ReactNode {
   const unit = t(settings.unit);
   const speed = speedKmh === undefined ? null : inUnit(speedKmh, settings.unit);
   const limit = inUnit(limitKmh, settings.unit);
-  const warning = level !== 'normal' && t(level);
+  const warning = level === 'normal' ? fault && t(fault) : t(level);
   const doubt = source === 'estimated' || source === 'default' ? t(source) : undefined;
   const spoken = [
     warning,
@@ -79,7 +80,7 @@ export function Bubble(): ReactNode {
           </Text>
         </View>
         <LimitSign limit={limit} plate={doubt} />
-        {warning && (
+        {!!warning && (
           <Text variant="title" color={ink} allowFontScaling={false} style={styles.warning}>
             {warning}
           </Text>

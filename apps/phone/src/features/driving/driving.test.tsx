@@ -15,7 +15,7 @@ import { useForeground } from '../../platform/foreground';
 import { PALETTES } from '../../ui/palette';
 import { HomeScreen } from '../home/home-screen';
 import { DrivingOverlay, registerDrivingTask } from './parts';
-import { startDriving, stopDriving } from './session';
+import { startDriving, stopDriving, useDrivingMode } from './session';
 import { useDrivingSettings } from './settings';
 import { SettingsSection } from './settings-section';
 
@@ -98,7 +98,7 @@ afterEach(async () => {
 describe('the bubble', () => {
   test('warns in colour and in words, alerts once, and shows "--" when fixes stop', async () => {
     await showDriving();
-    expect(reads()).toBe('Speed unknown, Limit 50 km/h, default');
+    expect(reads()).toBe('Finding GPS, Speed unknown, Limit 50 km/h, default');
     expect(useKeepAwake).toHaveBeenCalled();
     await drive([55, 55]);
     expect([reads(), paint()]).toEqual([
@@ -117,9 +117,15 @@ describe('the bubble', () => {
     await act(() => jest.advanceTimersByTimeAsync(200));
     expect(screen.getByText('--')).toBeTruthy();
     expect(paint()).toBe(PALETTES.light.onPaint);
+    expect(reads()).toMatch(/^GPS lost, Speed unknown/);
+    await drive([70], { accuracyM: 80 });
+    expect(reads()).toMatch(/^Weak GPS, Speed unknown/);
+    await drive([-1]);
+    expect(reads()).toMatch(/^Speed unknown/);
     await act(() => jest.advanceTimersByTimeAsync(35_000));
     expect(play).toHaveBeenCalledTimes(1);
-    expect(vibrate).toHaveBeenCalledTimes(1);
+    const twoPulses = Platform.OS === 'ios' ? [0, 600] : [0, 300, 150, 300];
+    expect(vibrate.mock.calls).toEqual([[twoPulses]]);
   });
 
   test("takes the road's limit offline, marks an estimate, and follows Settings", async () => {
@@ -160,7 +166,9 @@ describe('the bubble', () => {
     await press('button', 'Tester l’alerte');
     expect(play).toHaveBeenCalledTimes(1);
     await press('switch', 'Mode conduite');
-    expect(screen.getByLabelText('Vitesse inconnue, Limite 50 km/h, par défaut')).toBeTruthy();
+    expect(
+      screen.getByLabelText('Attente GPS, Vitesse inconnue, Limite 50 km/h, par défaut'),
+    ).toBeTruthy();
   });
 });
 
@@ -213,23 +221,32 @@ describe('the location task', () => {
     expectNothingLeft();
   });
 
-  test('left by a killed app, is ended at the next launch or by its own next fix', async () => {
+  test('ends when the app is swiped away; if it was killed, at launch or by its next fix', async () => {
+    await showDriving();
+    screen.unmount();
+    await settle();
+    expect(phoneLocation.tasks.size).toBe(0);
+
     phoneLocation.tasks.set('driving', {});
     registerDrivingTask();
-    await show();
-    expectNothingLeft();
+    await settle();
+    expect(phoneLocation.tasks.size).toBe(0);
     phoneLocation.tasks.set('driving', {});
     await deliverFixes({ atMs: 1000, speedMs: 30 }, { atMs: 2000, speedMs: 30 });
-    expectNothingLeft();
+    expect([phoneLocation.tasks.size, useDrivingMode.getState()]).toEqual([0, 'off']);
     expect(vibrate).not.toHaveBeenCalled();
   });
 
-  test('never starts without permission, and leads to the settings', async () => {
+  test('never starts without precise location, and leads to the settings', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     phoneLocation.permission = 'denied';
     await showDriving();
     await press('button', 'Open settings');
-    expect(openSettings).toHaveBeenCalled();
+    Object.assign(phoneLocation, { permission: 'granted', precise: false });
+    await press('switch', 'Driving mode');
+    expect(screen.getByText('Driving mode needs your precise location')).toBeTruthy();
+    await press('button', 'Open settings');
+    expect(openSettings).toHaveBeenCalledTimes(2);
     expect(locationModule.startLocationUpdatesAsync).not.toHaveBeenCalled();
     expectNothingLeft();
   });

@@ -7,7 +7,8 @@ import {
   type PanResponderGestureState,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shape, space } from '../../ui/theme';
+import { useColumnWidth } from '../../ui/column';
+import { space } from '../../ui/theme';
 import { useDrivingSettings } from './settings';
 
 /** A finger in a moving vehicle shakes: less than this is a tap. */
@@ -26,9 +27,10 @@ interface FloatingProps {
 /** Can be dragged anywhere inside the safe area, and stays where it is dropped. */
 export function Floating({ size, children }: FloatingProps): ReactNode {
   const { bubbleX, bubbleY } = useDrivingSettings();
-  const { width, height } = useWindowDimensions();
+  const width = useColumnWidth();
+  const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const roomX = Math.max(1, Math.min(width, shape.column) - size.width - 2 * space.sm);
+  const roomX = Math.max(1, width - size.width - 2 * space.sm);
   const roomY = Math.max(1, height - top - bottom - size.height - 2 * space.sm);
   const [offset] = useState(() => new Animated.ValueXY({ x: bubbleX * roomX, y: bubbleY * roomY }));
   useLayoutEffect(

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { requestPermission } from '../../platform/location';
 import type { PositionSource } from '../../platform/position-source';
 import { prepareAlertSound } from '../../platform/sound';
-import { gps } from '../../platform/tracking';
+import { gps, isApproximate } from '../../platform/tracking';
 import { toast } from '../../ui/toast';
 import { simulation, steerSimulation } from './simulation';
 import { resetSpeedometer, takeReading } from './speedometer';
@@ -32,9 +32,12 @@ export function stopDriving(): void {
   source.stop().catch((error: unknown) => console.warn('Could not end tracking', error));
 }
 
+const mayTrack = async (): Promise<boolean> =>
+  (await requestPermission()) === 'granted' && !(await isApproximate());
+
 /** The user may stop, or start anew, during any wait: hence the check after each. */
 async function open(session: Session): Promise<boolean> {
-  if (session.mode === 'gps' && (await requestPermission()) !== 'granted') return false;
+  if (session.mode === 'gps' && !(await mayTrack())) return false;
   if (current !== session) return false;
   useDrivingMode.setState(session.mode);
   prepareAlertSound().catch((error: unknown) => console.warn('Could not load the alert', error));

@@ -6,7 +6,7 @@ import type { RouteStep } from '@carpool/rules/route-step';
 import { simulateDrive } from '@carpool/rules/simulated-drive';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { deliverFixes, locationModule, phoneLocation } from '../../../test/fake-location';
 import { renderApp, requests, serve, setOnline, settle } from '../../../test/render';
 import { registerDrivingTask } from '../driving/parts';
@@ -81,22 +81,28 @@ test('shows and speaks each manoeuvre in French, to the end, though the network 
   ]);
   expect(Speech.speak).toHaveBeenLastCalledWith(
     expect.anything(),
-    expect.objectContaining({ language: 'fr-FR' }),
+    expect.objectContaining({ language: Platform.OS === 'ios' ? 'fr-FR' : 'fr' }),
   );
   expect(routeRequests()).toHaveLength(1);
   await press('Terminer');
   expect(screen.getByRole('switch', { name: 'Mode conduite' })).toBeChecked();
 });
 
-test('keeps the old route while a new one cannot be had, then takes it', async () => {
-  await renderApp('Guidance', { params, server: answer(first) });
+test('replaces a route made from a rough fix, and keeps one that it cannot replace', async () => {
+  await renderApp('Guidance', { params, server: answer(road([at(0, 10), END])) });
   await screen.findByText('Looking for your position');
-  await drive(at(0, 0), at(9, 0));
+  await act(() => deliverFixes({ ...toPoint(at(0, 10)), speedMs: 0, accuracyM: 1200 }));
+  expect(screen.getByText('1.1 km')).toBeTruthy();
+  expect(screen.getByText('Looking for your position')).toBeTruthy();
+  serve(answer(first));
+  await drive(at(7, 0), at(9, 0));
+  expect(screen.getByText('Turn left')).toBeTruthy();
+
   serve(unreachable);
   await drive(at(9, 0), at(15, 0));
   expect(screen.getByText('You have left the route')).toBeTruthy();
-  expect(routeRequests().length).toBeLessThanOrEqual(5);
-  expect(routeRequests()[1]!.input.query).toMatchObject({ heading: 90, steps: true });
+  expect(routeRequests().length).toBeLessThanOrEqual(6);
+  expect(routeRequests()[2]!.input.query).toMatchObject({ heading: 90, steps: true });
 
   serve(answer(second));
   await setOnline(true);

@@ -12,9 +12,6 @@ import type { JourneyState } from './journey';
 import { actionText } from './sentences';
 import { t, useT } from './words';
 
-/** The panel shares the screen with the map, so its large text grows only so far. */
-const MAX_TEXT_SCALE = 1.3;
-
 interface Sign {
   icon: IconSource;
   title: string;
@@ -26,13 +23,15 @@ interface Sign {
 }
 
 function signFor({ reading, plan, progress, pending, failed }: JourneyState): Sign {
-  if (!reading) return { icon: 'locate', title: t('locating'), detail: t('locatingHint') };
+  const locating: Sign = { icon: 'locate', title: t('locating'), detail: t('locatingHint') };
+  if (!reading) return locating;
   if (!plan) return { icon: 'route', title: t('routing') };
   if (progress.status === 'arrived') return { icon: 'flag', title: t('arrived') };
   if (plan.route.kind === 'straight') {
     const detail = t(failed ? 'failedHint' : 'straightHint');
     return { icon: 'navigate', title: t('straightLine'), detail, notice: true };
   }
+  if (progress.atMs === null) return locating;
   if (progress.status === 'off_course') {
     return pending
       ? { icon: 'refresh', title: t('rerouting'), notice: true }
@@ -60,7 +59,7 @@ export function Instruction({ state }: { state: JourneyState }): ReactNode {
         <IconSquare name={icon} paint={notice ? 'board' : 'lagoon'} size={72} />
         <Stack grow gap="none">
           {distanceM !== undefined && (
-            <Stack row justify="space-between">
+            <Stack row wrap gap="none" justify="space-between">
               <Text variant="display">{format.distance(distanceM)}</Text>
               {then && (
                 <Stack
@@ -70,19 +69,13 @@ export function Instruction({ state }: { state: JourneyState }): ReactNode {
                   role="img"
                   aria-label={`${t('then')} ${actionText(then)}`}
                 >
-                  <Text variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                    {t('then')}
-                  </Text>
+                  <Text variant="label">{t('then')}</Text>
                   <Icon name={ARROWS[then.manoeuvre]} />
                 </Stack>
               )}
             </Stack>
           )}
-          <Text
-            variant={distanceM === undefined ? 'figure' : 'title'}
-            aria-live="polite"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <Text variant={distanceM === undefined ? 'figure' : 'title'} aria-live="polite">
             {title}
           </Text>
           {!!detail && (
@@ -90,7 +83,6 @@ export function Instruction({ state }: { state: JourneyState }): ReactNode {
               variant="caption"
               color="textMuted"
               numberOfLines={distanceM === undefined ? 2 : 1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
               {detail}
             </Text>

@@ -55,4 +55,4 @@ export function JourneyMap({ state, destination }: JourneyMapProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 144 } });

@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServiceInfo } from '../../api/service-info';
-import { common } from '../../i18n/words';
-import { openInMapsApp } from '../../platform/maps-app';
 import { Button, IconButton } from '../../ui/button';
 import { useNavigation } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Notice } from '../../ui/states';
-import { toast } from '../../ui/toast';
 import { startDrivingOrExplain, useDrivingMode } from '../driving/queries';
+import { handOff, useHeldPlaces } from '../places/queries';
 import { createJourney, type Destination } from './journey';
 import { Road } from './road';
 import { toggleVoice, useVoice } from './voice';
@@ -20,14 +18,17 @@ export function JourneyView({ destination }: { destination: Destination }): Reac
   const demo = useServiceInfo()?.demo;
   const { muted } = useVoice();
   const [journey] = useState(() => createJourney(destination));
+  const { places } = useHeldPlaces();
   const driving = useDrivingMode() !== 'off';
   const focused = useIsFocused();
   useEffect(() => (driving && focused ? journey.follow() : undefined), [journey, driving, focused]);
 
   /** Speed alerts carry on, but two voices would talk over each other. */
-  async function handOff(): Promise<void> {
-    if (await openInMapsApp(destination)) navigation.goBack();
-    else toast.error(common('noApp'));
+  async function leave(): Promise<void> {
+    const { placeId = '', service } = destination;
+    const place = places.get(placeId) ?? destination;
+    const from = journey.store.getState().reading;
+    if (await handOff({ place, service, from })) navigation.goBack();
   }
 
   if (!driving) {
@@ -39,12 +40,7 @@ export function JourneyView({ destination }: { destination: Destination }): Reac
           body={t('pausedHint')}
           action={{ label: t('resume'), onPress: () => void startDrivingOrExplain() }}
         />
-        <Button
-          variant="link"
-          icon="external"
-          label={t('mapsApp')}
-          onPress={() => void handOff()}
-        />
+        <Button variant="link" icon="external" label={t('mapsApp')} onPress={() => void leave()} />
         {demo && (
           <Button
             variant="link"
@@ -63,7 +59,7 @@ export function JourneyView({ destination }: { destination: Destination }): Reac
         label={t(muted ? 'unmute' : 'mute')}
         onPress={toggleVoice}
       />
-      <IconButton icon="external" label={t('mapsApp')} onPress={() => void handOff()} />
+      <IconButton icon="external" label={t('mapsApp')} onPress={() => void leave()} />
     </>
   );
   return (

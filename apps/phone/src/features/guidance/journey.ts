@@ -3,7 +3,7 @@ import { advanceGuidance, SETTING_OFF, type GuidanceState } from '@carpool/rules
 import { planGuidance, type GuidancePlan } from '@carpool/rules/guidance-plan';
 import { pointAlong } from '@carpool/rules/line';
 import type { ServiceType } from '@carpool/rules/place';
-import type { Reading } from '@carpool/rules/reading';
+import { isAccurate, type Reading } from '@carpool/rules/reading';
 import { straightRoute, type Route } from '@carpool/rules/route';
 import { MINUTE_MS, SECOND_MS } from '@carpool/rules/time';
 import { createStore, type StoreApi } from 'zustand';
@@ -36,6 +36,8 @@ export interface JourneyState {
   pending: boolean;
   /** The last request went unanswered, so a straight plan is the phone's own. */
   failed: boolean;
+  /** It was made from a poor fix, as a phone's first often is, so the route may start elsewhere. */
+  rough: boolean;
 }
 
 export interface Journey {
@@ -44,11 +46,13 @@ export interface Journey {
   follow: () => () => void;
 }
 
-function needsRoute({ plan, progress, pending, failed }: JourneyState, position: Point): boolean {
+function needsRoute(state: JourneyState, reading: Reading): boolean {
+  const { plan, progress, pending, failed, rough } = state;
   if (pending || progress.status === 'arrived') return false;
   if (!plan || progress.status === 'off_course') return true;
-  if (plan.route.kind === 'road') return false;
-  return failed || distanceM(pointAlong(plan.line, 0), position) > NEW_GROUND_M;
+  if (plan.route.kind === 'road')
+    return rough && progress.status === 'joining' && isAccurate(reading);
+  return failed || distanceM(pointAlong(plan.line, 0), reading) > NEW_GROUND_M;
 }
 
 /** Guidance to one destination. Readings drive it, not timers, so it goes on with the screen off. */
@@ -59,6 +63,7 @@ export function createJourney(destination: Point): Journey {
     progress: SETTING_OFF,
     pending: false,
     failed: false,
+    rough: false,
   }));
   let following = false;
   let requests = { inARow: 0, notBeforeMs: 0 };
@@ -86,7 +91,7 @@ export function createJourney(destination: Point): Journey {
     const route = await routeProvider
       .route(from, destination, { heading, steps: true })
       .catch(() => null);
-    store.setState({ failed: !route });
+    store.setState({ failed: !route, rough: !isAccurate(from) });
     adopt(route ?? straightRoute([from, destination]));
     store.setState({ pending: false });
   }

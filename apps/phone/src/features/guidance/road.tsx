@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useSideways } from '../../ui/column';
+import { TextScaleLimit } from '../../ui/text';
 import { makeStyles, shape } from '../../ui/theme';
 import { Instruction } from './instruction';
 import type { Destination, Journey } from './journey';
 import { JourneyBar } from './journey-bar';
 import { JourneyMap } from './journey-map';
 
-/** On a lower screen, panels above and below would leave the map no room. */
-const LEAST_STACKED_HEIGHT = 480;
+/** The panels share the screen with the map, so their text grows only so far. */
+const MAX_TEXT_SCALE = 1.3;
 
 interface RoadProps {
   journey: Journey;
@@ -19,32 +21,38 @@ interface RoadProps {
 export function Road({ journey, destination }: RoadProps): ReactNode {
   const styles = useStyles();
   const state = useStore(journey.store);
-  const { width, height } = useWindowDimensions();
+  const sideways = useSideways();
   const instruction = <Instruction state={state} />;
   const map = <JourneyMap state={state} destination={destination} />;
   const bar = <JourneyBar state={state} destination={destination} />;
-  return height < LEAST_STACKED_HEIGHT && width > height ? (
-    <View style={styles.sideBySide}>
-      <ScrollView style={styles.panels}>
-        {instruction}
-        {bar}
-      </ScrollView>
-      {map}
-    </View>
-  ) : (
-    <>
-      {instruction}
-      {map}
-      {bar}
-    </>
+  return (
+    <TextScaleLimit value={MAX_TEXT_SCALE}>
+      {sideways ? (
+        <View style={styles.sideBySide}>
+          <ScrollView style={styles.panels}>
+            {instruction}
+            {bar}
+          </ScrollView>
+          {map}
+        </View>
+      ) : (
+        <>
+          {instruction}
+          {map}
+          <ScrollView style={styles.below}>{bar}</ScrollView>
+        </>
+      )}
+    </TextScaleLimit>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   sideBySide: { flex: 1, flexDirection: 'row' },
+  // Gives way to the map when large text makes it tall.
+  below: { flexGrow: 0, flexShrink: 1 },
   panels: {
     flexGrow: 0,
-    width: '64%',
+    width: '50%',
     borderRightWidth: shape.outline,
     borderColor: colors.outline,
     backgroundColor: colors.board,

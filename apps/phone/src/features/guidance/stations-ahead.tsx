@@ -1,5 +1,6 @@
 import { distanceM, type LngLat, type Point } from '@carpool/rules/geo';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useLiveTopics } from '../../api/live';
 import { useNavigation } from '../../ui/navigation';
 import { OnMyWay } from '../places/parts';
 import type { Destination } from './journey';
@@ -16,6 +17,9 @@ interface StationsAheadProps {
 
 export function StationsAhead({ geometry, position, destination }: StationsAheadProps): ReactNode {
   const navigation = useNavigation();
+  const { placeId } = destination;
+  // The voice goes on with the screen off, and must still hear of the station running out.
+  useLiveTopics(placeId ? [`place:${placeId}`] : [], { inBackground: true });
   const [from, setFrom] = useState(position);
   if (position && (!from || distanceM(from, position) >= REFRESH_EVERY_M)) setFrom(position);
   return useMemo(

@@ -1,19 +1,19 @@
 import { ApiError } from '@carpool/contract/errors';
 import { packPlace } from '@carpool/contract/places/packed';
 import { packRoute } from '@carpool/contract/routing/compact';
-import { toLngLat } from '@carpool/rules/geo';
 import { serviceIdOf, type Place, type ServiceStatus } from '@carpool/rules/place';
 import { straightRoute } from '@carpool/rules/route';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import * as Speech from 'expo-speech';
 import { Linking, Platform } from 'react-native';
 import NativeMap from 'react-native-maps';
-import { phoneLocation } from '../../../test/fake-location';
+import { deliverFixes, phoneLocation } from '../../../test/fake-location';
 import { aUser, pushLive, renderApp, renderPart, serve, setOnline } from '../../../test/render';
 import { MapView } from '../../platform/map/map-view';
 import { useForeground } from '../../platform/foreground';
+import { registerDrivingTask } from '../driving/parts';
 import { placesCopy } from './copies';
-import { OnMyWay } from './parts';
 import { usePreferences } from './preferences';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -200,25 +200,28 @@ describe('a place', () => {
     await press('Stop speed tracking');
   });
 
-  it('tells a guided driver once that it has run out, and offers the next on the way', async () => {
-    const [onChoose, onRunOut] = [jest.fn(), jest.fn()];
-    const route = [HERE, far].map(toLngLat);
-    await renderPart(
-      <OnMyWay
-        {...{ route, onChoose, onRunOut }}
-        position={HERE}
-        destinationPlaceId={far.id}
-        service="diesel"
-      />,
-    );
+  it('tells a guided driver once that it has run out, with the screen off too', async () => {
+    registerDrivingTask();
+    const compactRoute = () => packRoute(straightRoute([HERE, far]));
+    const params = { ...far, label: 'Baobab', placeId: far.id, service: 'diesel' } as const;
+    await renderApp('Guidance', { params, server: { compactRoute } });
+    await screen.findByText('Looking for your position');
+    await act(() => deliverFixes({ speedMs: 0 }));
     await screen.findByText(/Diesel in 440\sm/);
+    await act(async () => useForeground.setState(false));
     await pushLive({ type: 'place_changed', place: farRanOut });
     await pushLive({ type: 'place_changed', place: { ...farRanOut, revision: 3 } });
-    expect(onRunOut.mock.calls).toEqual([['Diesel out of stock at Baobab']]);
+    expect(jest.mocked(Speech.speak).mock.calls).toEqual([
+      ['Diesel out of stock at Baobab', expect.anything()],
+    ]);
+
     await press(/Go to Zénith instead/);
-    expect(onChoose).toHaveBeenCalledWith(
-      expect.objectContaining({ id: near.id, service: 'diesel' }),
-    );
+    await press('Open in the maps app');
+    await screen.findByRole('switch', { name: 'Driving mode' });
+    expect(usePreferences.getState().handOff).toMatchObject({
+      placeId: near.id,
+      counted: ['diesel'],
+    });
   });
 });
 

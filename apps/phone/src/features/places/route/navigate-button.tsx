@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { Board, PressableBoard } from '../../../ui/board';
 import { Button } from '../../../ui/button';
 import { IconSquare } from '../../../ui/icon';
@@ -11,9 +11,12 @@ import { usePreferences, type Way } from '../preferences';
 import { handOff, startGuidance, type Errand } from './navigate';
 import { useT } from './words';
 
+/** A browser gives no position to a page that is hidden. */
+const MAPS_DETAIL = Platform.OS === 'web' ? 'mapsDetailPaused' : 'mapsDetail';
+
 const WAYS = [
-  { way: 'guidance', icon: 'navigate', paint: 'coral' },
-  { way: 'maps', icon: 'external', paint: 'lagoon' },
+  { way: 'guidance', detail: 'guidanceDetail', icon: 'navigate', paint: 'coral' },
+  { way: 'maps', detail: MAPS_DETAIL, icon: 'external', paint: 'lagoon' },
 ] as const;
 
 /** Starts driving mode, then guides in the app or hands over to the maps app. */
@@ -54,11 +57,11 @@ export function NavigateButton({
         onPress={() => void start()}
       />
       <Sheet visible={step === 'asking'} title={t('navigate')} onClose={() => setStep('idle')}>
-        {WAYS.map(({ way, icon, paint }) => (
+        {WAYS.map(({ way, detail, icon, paint }) => (
           <PressableBoard key={way} flush label={null} onPress={() => choose(way)}>
             <Row
               title={t(way)}
-              detail={t(`${way}Detail`)}
+              detail={t(detail)}
               before={<IconSquare name={icon} paint={paint} />}
             />
           </PressableBoard>

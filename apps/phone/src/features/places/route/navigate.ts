@@ -7,7 +7,7 @@ import { common } from '../../../i18n/words';
 import { openInMapsApp } from '../../../platform/maps-app';
 import { navigationRef } from '../../../ui/navigation';
 import { toast } from '../../../ui/toast';
-import { usePreferences } from '../preferences';
+import { usePreferences, type HandOff } from '../preferences';
 
 export interface Errand {
   place: Place;
@@ -30,17 +30,21 @@ export function startGuidance({ place, service }: Errand): void {
   });
 }
 
-/** Opens the maps app, and remembers the station so as to speak up if it runs out meanwhile. */
-export async function handOff({ place, service, from }: Errand): Promise<void> {
+function watchFor({ place, service, from }: Errand): HandOff | null {
   const counted = countedOn(place, service).filter((type) => !ranOutOf(place, [type]));
   const hours = 1 + distanceM(from ?? place, place) / METRES_PER_HOUR;
-  usePreferences.setState({
-    handOff:
-      counted.length > 0
-        ? { placeId: place.id, counted, untilMs: Date.now() + hours * HOUR_MS }
-        : null,
-  });
-  if (await openInMapsApp(place)) return;
+  const untilMs = Date.now() + hours * HOUR_MS;
+  return counted.length > 0 ? { placeId: place.id, counted, untilMs } : null;
+}
+
+/** Opens the maps app, and remembers the station so as to speak up if it runs out meanwhile. */
+export async function handOff({
+  place,
+  ...errand
+}: Omit<Errand, 'place'> & { place: Place | Point }): Promise<boolean> {
+  usePreferences.setState({ handOff: 'services' in place ? watchFor({ place, ...errand }) : null });
+  if (await openInMapsApp(place)) return true;
   usePreferences.setState({ handOff: null });
   toast.error(common('noApp'));
+  return false;
 }

@@ -134,18 +134,20 @@ export function OnMyWay(props: OnMyWayProps): ReactNode {
     <>
       <PressableBoard label={null} faceStyle={styles.row} onPress={() => setOpen(true)}>
         <Icon name={SERVICE_ICONS[type]} />
-        <Stack grow gap="none">
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {t('onMyWay')}
-          </Text>
-          <Text variant="label">{describeNext()}</Text>
+        <Stack row wrap grow gap="xs">
+          <Stack gap="none" style={styles.words}>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {t('onMyWay')}
+            </Text>
+            <Text variant="label">{describeNext()}</Text>
+          </Stack>
+          {next && (
+            <Badge
+              tone={STATUS_TONES[next.service.status]}
+              label={terms(`status.${next.service.status}`)}
+            />
+          )}
         </Stack>
-        {next && (
-          <Badge
-            tone={STATUS_TONES[next.service.status]}
-            label={terms(`status.${next.service.status}`)}
-          />
-        )}
       </PressableBoard>
       <Sheet tall visible={open} title={t('onMyWay')} onClose={() => setOpen(false)}>
         <WantedChips value={type} onChange={setType} />
@@ -165,6 +167,8 @@ export function OnMyWay(props: OnMyWayProps): ReactNode {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  // Sends the badge to a line of its own before any word is broken.
+  words: { flexGrow: 1, maxWidth: '100%' },
   row: {
     minHeight: shape.target,
     flexDirection: 'row',
