@@ -78,6 +78,8 @@ it("leaves no trace of the account, and other people's history intact", async ()
   ];
   await setStock(await makeManager(admin, me, station), station, 'diesel', 'out_of_stock');
   await me.api.setStockAlert({ params: serviceAt(station, 'diesel') });
+  await makeManager(admin, me, other);
+  await admin.api.unlinkManager({ params: { id: other.id, userId: me.id } });
   await me.api.claimPlace({ ...on(other), body: { note: 'Mine' } });
 
   const traces = [me.id, me.phone.slice(4), me.vehicle.id, 'Leaver', 'Mine', 'MINE'];
@@ -112,6 +114,8 @@ it("leaves no trace of the account, and other people's history intact", async ()
   });
   expect(await driver.api.getMe()).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
   expect((await admin.api.listReports()).items).toMatchObject([{ reported: null }]);
+  const unlinked = await admin.api.listAuditEntries({ query: { action: 'unlinkManager' } });
+  expect(unlinked.items).toHaveLength(1);
   expect((await signInAt(server.url, { phone: me.phone })).id).not.toBe(me.id);
 });
 

@@ -2,6 +2,7 @@ import type { accountsEndpoints } from '@carpool/contract/accounts/endpoints';
 import type { Feature } from '../../http/feature';
 import type { Platform } from '../../platform/platform';
 import { eraseUser } from '../accounts/service';
+import { anonymiseAuditEntries } from '../audit/service';
 import { eraseCarpooler } from '../carpool/service';
 import { eraseDriver } from '../drivers/service';
 
@@ -15,6 +16,7 @@ export function accountDeletionFeature({
         const paths = await store.transact(async (tx) => {
           const images = await eraseDriver(tx, caller.id);
           await eraseCarpooler(tx, caller.id);
+          await anonymiseAuditEntries(tx, caller.id);
           await eraseUser(tx, caller.id);
           return images;
         });

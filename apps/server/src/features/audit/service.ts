@@ -1,10 +1,11 @@
 import type { DriverDocument } from '@carpool/contract/drivers/schemas';
 import { ApiError } from '@carpool/contract/errors';
 import { toIso } from '@carpool/rules/time';
-import type { RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonb } from '../../db/database';
 import type { AnyHandler, AnyRequest } from '../../http/register';
 import type { Platform } from '../../platform/platform';
+import type { Tx } from '../../platform/store';
 
 type Details = Record<string, string | number | boolean>;
 
@@ -76,4 +77,16 @@ export function audited(
       throw error;
     }
   };
+}
+
+/** Entries about a deleted account still say who did what and when, but not to whom or why. */
+export async function anonymiseAuditEntries({ db }: Tx, userId: string): Promise<void> {
+  await db
+    .updateTable('auditEntries')
+    .set({
+      subjectId: sql`nullif(subject_id, ${userId})`,
+      details: sql`details - 'userId' - 'reason'`,
+    })
+    .where(sql<boolean>`${userId} in (subject_id, details ->> 'userId')`)
+    .execute();
 }
