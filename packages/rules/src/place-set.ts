@@ -112,8 +112,8 @@ export class PlaceSet {
       return byDistance(inStock, from).slice(0, limit);
     }
     return index
-      .nearest(from, limit, filter.available ? (slot) => inStock.has(slot) : undefined)
-      .map(({ place }) => ({ place, distanceM: distanceM(from, place) }));
+      .nearestWithDistances(from, limit, filter.available ? (slot) => inStock.has(slot) : undefined)
+      .map(({ item, distanceM }) => ({ place: item.place, distanceM }));
   }
 
   within(bounds: Bounds, filter: PlaceFilter = {}): Place[] {
