@@ -29,6 +29,20 @@ test('a write that stops half way leaves the earlier text whole', async () => {
   expect(await largeStorage.get('zones')).toBe('complete');
 });
 
+test('a crash between the deletion of a file and the renaming of its successor loses nothing', () => {
+  smallStorage.setItem('theme', 'light');
+  const { moveSync } = File.prototype;
+  const crash = jest.spyOn(File.prototype, 'moveSync');
+  crash.mockImplementation(function (this: File, target, options) {
+    if (!target.exists) return moveSync.call(this, target, options);
+    target.delete();
+    throw new Error('Flat battery');
+  });
+  expect(() => smallStorage.setItem('theme', 'dark')).toThrow('Flat battery');
+  crash.mockRestore();
+  expect(smallStorage.getItem('theme')).toBe('dark');
+});
+
 describe('settings', () => {
   const first = { name: 'units', version: 1, defaults: { unit: 'kmh' } };
   beforeEach(() => createSettings(first).setState({ unit: 'mph' }));
