@@ -61,7 +61,7 @@ test.each([
 });
 
 test.each([`places/${ID}`, `/app/places/${ID}`])('the link %s opens over Home', (path) => {
-  expect(linking.getStateFromPath!(path, linking.config)?.routes).toMatchObject([
+  expect(linking.getStateFromPath!(path, linking.config)?.routes).toEqual([
     { name: 'Home' },
     { name: 'PlaceDetail', params: { id: ID } },
   ]);
@@ -97,7 +97,7 @@ test('About opens the operator’s pages, and keeps a message that could not be 
   ]);
 });
 
-test('Settings changes the language and the name, and signs out even offline', async () => {
+test('Settings changes the language and the name, and signs out even offline, telling the server later', async () => {
   await renderApp('Settings', { user: aUser(), server: { updateMe: ({ body }) => aUser(body) } });
   await press('Français', 'radio');
   await press('Modifier mon nom');
@@ -115,6 +115,16 @@ test('Settings changes the language and the name, and signs out even offline', a
   fireEvent.press(screen.getAllByRole('button', { name: 'Se déconnecter' }).at(-1)!);
   await screen.findByRole('button', { name: 'Se connecter' });
   expect(useSession.getState().token).toBeNull();
+
+  // Whoever has signed in by then keeps their own session.
+  const signOuts = () => requests.filter(({ name }) => name === 'signOut');
+  expect(signOuts()).toEqual([]);
+  serve({ signOut: () => undefined });
+  await act(async () => useSession.setState({ token: 'next', user: aUser() }));
+  await setOnline(true);
+  await waitFor(() => expect(useSession.getState().abandoned).toEqual([]));
+  expect(signOuts().map(({ token }) => token)).toEqual(['token']);
+  expect(useSession.getState().token).toBe('next');
 });
 
 test('the gallery draws every shared part in both themes', async () => {

@@ -12,7 +12,12 @@ export const linking: LinkingOptions<ParamList> = {
     initialRouteName: 'Home',
     screens: { Home: '', ...Object.fromEntries(screens.map(([name, { path }]) => [name, path])) },
   },
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/app(?=[/?]|$)/, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(/^\/app(?=[/?]|$)/, ''), config);
+    // A route's own path would go back to the address bar as it is, without the base.
+    return (
+      state && { ...state, routes: state.routes.map(({ name, params }) => ({ name, params })) }
+    );
+  },
   getPathFromState: (state, config) => BASE + getPathFromState(state, config),
 };

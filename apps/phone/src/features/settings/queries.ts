@@ -1,13 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '../../api/client';
-import { endSession, useSession } from '../../api/session';
+import { abandonSession, useSession } from '../../api/session';
 import { toast } from '../../ui/toast';
 import { t } from './words';
 
 /** Works offline too: someone handing over their phone cannot wait for a network. */
 export function signOut(): void {
-  api.signOut().catch(() => undefined);
-  endSession();
+  abandonSession();
   toast.done(t('signedOut'));
 }
 
