@@ -1,9 +1,9 @@
 // Renders the icons and the splash from the logo. Run it after changing the logo or the palette.
+import { PALETTES } from '@carpool/contract/palette';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { LOGO, LOGO_SILHOUETTE } from '../src/ui/logo-picture';
-import { PALETTES } from '../src/ui/palette';
 import { attributesOf } from '../src/ui/strokes';
 
 const colors = PALETTES.light;

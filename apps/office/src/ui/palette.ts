@@ -1,48 +1,10 @@
+import { PALETTES, type Colors, type Scheme } from '@carpool/contract/palette';
 import { useComputedColorScheme } from '@mantine/core';
 
-const light = {
-  wall: '#FFEFD9',
-  board: '#FFFFFF',
-  text: '#1E1A17',
-  textMuted: '#5C5048',
-  outline: '#1E1A17',
-  shadow: '#1E1A17',
-  rule: '#E3D2BA',
-  coral: '#FF7A59',
-  lagoon: '#2EC4B6',
-  sun: '#FFC845',
-  onPaint: '#1E1A17',
-  link: '#006B63',
-  success: '#12703A',
-  danger: '#C1121F',
-  alarm: '#C1121F',
-  onAlarm: '#FFFFFF',
-} as const;
+export type Palette = Colors;
 
-export type Palette = Record<keyof typeof light, `#${string}`>;
-
-const dark: Palette = {
-  ...light,
-  wall: '#102426',
-  board: '#1B3639',
-  text: '#FFF3E2',
-  textMuted: '#B9C9C6',
-  outline: '#6F9693',
-  shadow: '#040D0E',
-  rule: '#2F5053',
-  coral: '#FF8A6B',
-  lagoon: '#3DD1C3',
-  sun: '#FFCF5C',
-  link: '#6FE3D7',
-  success: '#7BE0A0',
-  danger: '#FF9C94',
-  alarm: '#D21F2C',
-};
-
-export const palettes: Record<'light' | 'dark', Palette> = { light, dark };
-
-export const useScheme = (): 'light' | 'dark' =>
+export const useScheme = (): Scheme =>
   useComputedColorScheme('light', { getInitialValueInEffect: false });
 
 /** For the map, which cannot read CSS variables. */
-export const usePalette = (): Palette => palettes[useScheme()];
+export const usePalette = (): Palette => PALETTES[useScheme()];

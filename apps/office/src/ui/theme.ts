@@ -1,5 +1,6 @@
+import { PALETTES } from '@carpool/contract/palette';
 import { createTheme, type CSSVariablesResolver, type VariantColorsResolver } from '@mantine/core';
-import { palettes, type Palette } from './palette';
+import type { Palette } from './palette';
 
 /** `filled` is a page's main action, `danger` one that takes something away, `subtle` a text action. */
 const variantColorResolver: VariantColorsResolver = ({ variant }) => {
@@ -71,6 +72,6 @@ const variablesOf = (palette: Palette): Record<string, string> => ({
 
 export const cssVariables: CSSVariablesResolver = () => ({
   variables: { '--slab': '"Alfa Slab One", serif' },
-  light: variablesOf(palettes.light),
-  dark: variablesOf(palettes.dark),
+  light: variablesOf(PALETTES.light),
+  dark: variablesOf(PALETTES.dark),
 });

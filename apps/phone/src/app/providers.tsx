@@ -1,3 +1,4 @@
+import { PALETTES } from '@carpool/contract/palette';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -11,7 +12,6 @@ import { persistOptions } from '../api/kept-offline';
 import { queryClient } from '../api/query-client';
 import { ConfirmHost } from '../ui/confirm';
 import { navigationRef, type ParamList } from '../ui/navigation';
-import { PALETTES } from '../ui/palette';
 import { SchemeContext, useChosenScheme } from '../ui/theme';
 
 interface ProvidersProps {

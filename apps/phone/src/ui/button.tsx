@@ -1,3 +1,4 @@
+import type { ColorRole } from '@carpool/contract/palette';
 import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
@@ -8,7 +9,6 @@ import {
 } from 'react-native';
 import { PressableBoard } from './board';
 import { Icon, type IconSource } from './icon';
-import type { ColorRole } from './palette';
 import { Text } from './text';
 import { shape, space, useInk, type Paint } from './theme';
 

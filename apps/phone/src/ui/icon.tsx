@@ -1,8 +1,8 @@
+import type { ColorRole } from '@carpool/contract/palette';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ICONS, type IconName } from './icons';
-import type { ColorRole } from './palette';
 import { PaintContext, shape, useInk, useTheme, type Paint } from './theme';
 
 /** One of the set, or a feature's own path on the same 24-point grid. */

@@ -1,4 +1,4 @@
-import type { ColorRole } from './palette';
+import type { ColorRole } from '@carpool/contract/palette';
 
 /** One shape of a drawing: flat paint inside an ink outline. */
 export interface Stroke {

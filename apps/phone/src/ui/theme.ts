@@ -1,7 +1,7 @@
+import { PALETTES, type ColorRole, type Colors, type Scheme } from '@carpool/contract/palette';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { createSettings } from '../platform/settings';
-import { PALETTES, type ColorRole, type Colors, type Scheme } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

@@ -1,5 +1,5 @@
+import type { Colors } from '@carpool/contract/palette';
 import type * as MapLibre from 'maplibre-gl';
-import type { Colors } from '../../ui/palette';
 import { ROUTE_CASING_WIDTH, ROUTE_WIDTH, type SurfaceProps } from './surface-props';
 
 export type Library = typeof MapLibre;

@@ -1,3 +1,4 @@
+import { PALETTES, type Colors } from '@carpool/contract/palette';
 import type { Language } from '@carpool/rules/language';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../../platform/config';
@@ -8,17 +9,21 @@ const FRAME = {
   en: { controller: 'Data controller', other: 'fr', otherName: 'Français' },
 };
 
+const { light, dark } = PALETTES;
+const variables = ({ wall, board, text, outline }: Colors): string =>
+  `--wall:${wall};--board:${board};--text:${text};--line:${outline}`;
+
 const STYLE = `
-:root{color-scheme:light dark;--wall:#FFEFD9;--board:#fff;--text:#1E1A17;--line:#1E1A17}
-@media(prefers-color-scheme:dark){:root{--wall:#102426;--board:#1B3639;--text:#FFF3E2;--line:#6F9693}}
+:root{color-scheme:light dark;${variables(light)}}
+@media(prefers-color-scheme:dark){:root{${variables(dark)}}}
 body{margin:0;font:1rem/1.5 system-ui,sans-serif;background:var(--wall);color:var(--text);overflow-wrap:anywhere}
-header{display:flex;flex-wrap:wrap;justify-content:space-between;background:#2EC4B6;border-bottom:2px solid #1E1A17}
-header a{padding:12px 16px;color:#1E1A17;font-weight:700}
+header{display:flex;flex-wrap:wrap;justify-content:space-between;background:${light.lagoon};border-bottom:2px solid ${light.shadow}}
+header a{padding:12px 16px;color:${light.onPaint};font-weight:700}
 main{max-width:40rem;margin:auto;padding:0 16px 32px}
 h1{font:900 1.75rem/1.2 Rockwell,'Roboto Slab',serif}
 h2{margin:0;font-size:1.0625rem}p{margin:8px 0 0}
 section,main>a{display:block;margin-top:12px;padding:16px;border:2px solid var(--line);border-radius:6px;background:var(--board)}
-main>a{background:#FF7A59;color:#1E1A17;font-weight:700;text-align:center;text-decoration:none;box-shadow:3px 3px #1E1A17}`;
+main>a{background:${light.coral};color:${light.onPaint};font-weight:700;text-align:center;text-decoration:none;box-shadow:3px 3px ${light.shadow}}`;
 
 const escape = (text: string): string =>
   text.replace(/[&<>"]/g, (char) => `&#${char.charCodeAt(0)};`);
