@@ -85,6 +85,18 @@ test('check 1: a card shows a red out-of-stock badge; stock ages, filters apply 
     await page.goto('/app/places?category=fuel');
     await expect.poll(() => cardNames(page)).toEqual(['Station B', 'Station A']);
   });
+
+  await test.step('Share gives a link that opens the station, and can be reloaded', async () => {
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await card(page, 'Station A').click();
+    await page.getByRole('button', { name: 'Share' }).click();
+    await expect(page.getByText('Link copied')).toBeVisible();
+    const link = await page.evaluate(() => navigator.clipboard.readText());
+    expect(link).toBe(`${server.url}/app/places/${a.id}`);
+    await page.goto(link);
+    await expect(page.getByRole('heading', { name: 'Station A' })).toBeVisible();
+    expect(page.url()).toBe(link);
+  });
 });
 
 test('check 11: the list reopens offline with its tag, and never waits for the network', async ({

@@ -1,7 +1,7 @@
 import type { Point } from '@carpool/rules/geo';
 import { MINUTE_MS } from '@carpool/rules/time';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -12,6 +12,13 @@ export async function getPermission(): Promise<Permission> {
 /** Shows the system's question, unless the user has already answered it for good. */
 export async function requestPermission(): Promise<Permission> {
   return (await Location.requestForegroundPermissionsAsync()).status;
+}
+
+/** On Android with location switched off, shows the system's question. Rejects if it is declined. */
+export async function switchLocationOn(): Promise<void> {
+  if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+    await Location.enableNetworkProviderAsync();
+  }
 }
 
 /** Rejects when the phone cannot tell where it is. */

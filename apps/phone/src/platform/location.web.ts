@@ -21,6 +21,9 @@ export async function requestPermission(): Promise<Permission> {
   });
 }
 
+/** A page has no say in this. */
+export const switchLocationOn = (): Promise<void> => Promise.resolve();
+
 export function currentPosition(): Promise<Point> {
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(

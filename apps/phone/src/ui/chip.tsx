@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Board } from './board';
 import { Icon, type IconSource } from './icon';
@@ -48,10 +48,17 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  bleed?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
 /** One line of chips that scrolls sideways. `bleed` runs it through its parent's 16-point margin. */
-export function ChipRow({ children, bleed }: { children: ReactNode; bleed?: boolean }): ReactNode {
+export function ChipRow({ children, bleed, ref }: ChipRowProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,24 +7,38 @@ export interface PendingProps {
   retry: () => void;
 }
 
+type Load<Props> = () => Promise<ComponentType<Props>>;
+
+const arrived = new WeakMap<object, unknown>();
+
+async function fetchPart<Props>(load: Load<Props>): Promise<ComponentType<Props>> {
+  const component = await load();
+  arrived.set(load, component);
+  return component;
+}
+
+/** Fetches a part early, so that it opens with no stand-in. If this fails it is fetched when shown. */
+export function preload<Props>(load: Load<Props>): void {
+  fetchPart(load).catch(() => undefined);
+}
+
 /**
  * A component that is fetched when first shown. Unlike `React.lazy`, it survives a failed
  * download. Nothing is drawn meanwhile unless `Pending` is given.
  */
 export function lazyPart<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
+  load: Load<Props>,
   Pending?: ComponentType<PendingProps>,
 ): ComponentType<Props> {
-  let loaded: ComponentType<Props> | undefined;
   return function LazyPart(props): ReactNode {
-    const [Part, setPart] = useState(() => loaded);
+    const [Part, setPart] = useState(() => arrived.get(load) as ComponentType<Props> | undefined);
     const [failed, setFailed] = useState(false);
     const [tries, setTries] = useState(0);
     const online = useOnline();
     useEffect(() => {
       if (Part) return;
-      load().then(
-        (component) => setPart(() => (loaded = component)),
+      fetchPart(load).then(
+        (component) => setPart(() => component),
         (error: unknown) => {
           console.warn('Could not load part of the app', error);
           setFailed(true);

@@ -1,10 +1,11 @@
+import type { ColorRole } from '@carpool/contract/palette';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type IconSource } from './icon';
-import type { ColorRole } from './palette';
 import { Stack } from './stack';
 import { Text } from './text';
 import { makeStyles, shape, space } from './theme';
+import { useLargeText } from './use-large-text';
 
 export interface RowProps extends Pick<
   PressableProps,
@@ -13,7 +14,7 @@ export interface RowProps extends Pick<
   title: string;
   detail?: string;
   icon?: IconSource;
-  /** Instead of `icon`: an `IconSquare`, a picture. */
+  /** Instead of `icon`: an `IconSquare`, a picture. Large text takes its room. */
   before?: ReactNode;
   /** Replaces the chevron of a row that can be pressed. */
   after?: ReactNode;
@@ -33,9 +34,10 @@ export function Row({
   ...rest
 }: RowProps): ReactNode {
   const styles = useStyles();
+  const large = useLargeText();
   const content = (
     <>
-      {icon ? <Icon name={icon} color={color} /> : before}
+      {icon ? <Icon name={icon} color={color} /> : !large && before}
       <Stack grow gap="none">
         <Text variant="title" color={color} style={styles.title}>
           {title}

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../ui/navigation';
 import { Stack } from '../../ui/stack';
 import { OfflineTag } from '../../ui/states';
 import { space } from '../../ui/theme';
-import { PlaceSuggestions } from '../places/parts';
+import { getListReady, PlaceSuggestions } from '../places/parts';
 import { Fascia, TopStrip } from './fascia';
 import { Hub } from './hub';
 import { useT } from './words';
@@ -28,7 +28,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <TopStrip />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} onLayout={getListReady}>
         <Fascia>
           <Field
             label={t('search')}

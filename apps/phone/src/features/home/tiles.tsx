@@ -7,6 +7,7 @@ import { Stack } from '../../ui/stack';
 import type { Picture } from '../../ui/strokes';
 import { Text } from '../../ui/text';
 import { space, type Paint } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 
 interface TileProps {
   label: string;
@@ -15,7 +16,6 @@ interface TileProps {
 }
 
 const NARROW_WIDTH = 350;
-const LARGE_TEXT = 1.25;
 
 /** A painted sign with a picture, for the two things that most people come for. */
 export function SignTile({
@@ -24,9 +24,8 @@ export function SignTile({
   picture,
   ...board
 }: TileProps & { hint: string; picture: Picture }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  // Large text needs the room more than the picture does.
-  const height = fontScale >= LARGE_TEXT ? 0 : width < NARROW_WIDTH ? 72 : 88;
+  const { width } = useWindowDimensions();
+  const height = useLargeText() ? 0 : width < NARROW_WIDTH ? 72 : 88;
   return (
     <PressableBoard label={label} accessibilityHint={hint} flush faceStyle={styles.sign} {...board}>
       {height > 0 && (
@@ -48,8 +47,14 @@ export function CategoryChip({
   paint,
   onPress,
 }: TileProps & { icon: IconSource }): ReactNode {
+  const minWidth = useLargeText() ? '45%' : '21%';
   return (
-    <PressableBoard label={label} onPress={onPress} style={styles.chip} faceStyle={styles.chipFace}>
+    <PressableBoard
+      label={label}
+      onPress={onPress}
+      style={{ flexGrow: 1, minWidth }}
+      faceStyle={styles.chipFace}
+    >
       <IconSquare name={icon} paint={paint} size={40} />
       <Text variant="label" center style={styles.chipLabel}>
         {label}
@@ -95,7 +100,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
   },
   picture: { position: 'absolute', right: space.sm, bottom: 0 },
-  chip: { flexGrow: 1, minWidth: '21%' },
   chipFace: {
     alignItems: 'center',
     gap: space.xs,

@@ -1,18 +1,24 @@
 import type { ReactNode } from 'react';
 import { useCommon } from '../../i18n/words';
 import { openLocationSettings } from '../../platform/location';
-import type { Whereabouts } from '../../platform/use-position';
 import { Banner } from '../../ui/banner';
 import { confirm } from '../../ui/confirm';
+import type { Origin } from './use-origin';
 import { useT } from './words';
 
-interface LocationBannerProps extends Whereabouts {
+interface LocationBannerProps extends Omit<Origin, 'abroad'> {
+  abroad?: boolean;
   /** What the screen does without a position. */
   consequence: string;
 }
 
 /** Says why there is no position and how to get one. Nothing is drawn while there is hope of it. */
-export function LocationBanner({ status, retry, consequence }: LocationBannerProps): ReactNode {
+export function LocationBanner({
+  status,
+  abroad,
+  retry,
+  consequence,
+}: LocationBannerProps): ReactNode {
   const t = useT();
   const common = useCommon();
 
@@ -22,6 +28,7 @@ export function LocationBanner({ status, retry, consequence }: LocationBannerPro
     if (await confirm({ ...steps, confirmLabel: common('retry') })) retry();
   }
 
+  if (abroad) return <Banner icon="locate" text={t('abroad')} />;
   if (status === 'found' || status === 'locating') return null;
   const refused = status !== 'unavailable';
   return (
@@ -32,7 +39,7 @@ export function LocationBanner({ status, retry, consequence }: LocationBannerPro
       action={
         refused
           ? { label: t('openSettings'), onPress: () => void openSettings() }
-          : { label: common('retry'), onPress: retry }
+          : { label: t('locate'), onPress: retry }
       }
     />
   );

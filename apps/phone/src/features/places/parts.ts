@@ -1,6 +1,7 @@
 import { lazyPart } from '../../ui/lazy';
 import { loadPlacesCode } from './screens';
 
+export { getListReady } from './get-ready';
 export { PlacesSync } from './places-sync';
 /** Shown under Home's search bar while it holds text. */
 export { Suggestions as PlaceSuggestions } from './suggestions';

@@ -7,6 +7,7 @@ import { PressableBoard } from '../../ui/board';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles, space } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { OpenNow } from './open-now';
 import { Stock } from './stock';
 import { useTerms } from './terms';
@@ -28,6 +29,7 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
   const styles = useStyles();
   const terms = useTerms();
   const format = useFormat();
+  const large = useLargeText();
   // An unnamed place already carries its locality in its title.
   const where = place.unnamed ? place.city : place.locality;
   const detail =
@@ -39,8 +41,8 @@ export function PlaceCard(props: PlaceCardProps): ReactNode {
       faceStyle={[styles.face, selected && styles.selected]}
       onPress={onPress}
     >
-      <Stack row align="flex-start" gap="sm">
-        <Text variant="title" style={styles.name}>
+      <Stack row={!large} align="flex-start" gap={large ? 'none' : 'sm'}>
+        <Text variant="title" style={!large && styles.name}>
           {placeName(place, useLanguage())}
         </Text>
         {distanceM !== null && <Text variant="figure">{format.distance(distanceM)}</Text>}

@@ -1,5 +1,5 @@
 import type { ServiceType } from '@carpool/rules/place';
-import type { Screens } from '../../ui/navigation';
+import type { ScreenEntry, Screens } from '../../ui/navigation';
 import type { PlacesParams } from './list/params';
 
 interface PlaceParams {
@@ -19,8 +19,11 @@ declare module '../../ui/navigation' {
 /** One download, because Metro moves whatever two downloads share into Home's. */
 export const loadPlacesCode = (): Promise<typeof import('./lazy-code')> => import('./lazy-code');
 
+export const loadList: ScreenEntry<'Places'>['load'] = async () =>
+  (await loadPlacesCode()).PlacesScreen;
+
 export const placesScreens: Screens = {
-  Places: { path: 'places', load: async () => (await loadPlacesCode()).PlacesScreen },
+  Places: { path: 'places', load: loadList },
   PlaceDetail: { path: 'places/:id', load: async () => (await loadPlacesCode()).DetailScreen },
   PlaceRoute: { path: 'places/:id/route', load: async () => (await loadPlacesCode()).RouteScreen },
 };

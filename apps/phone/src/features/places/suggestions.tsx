@@ -12,6 +12,7 @@ import { useNavigation } from '../../ui/navigation';
 import { Row } from '../../ui/row';
 import { Rule } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useLargeText } from '../../ui/use-large-text';
 import { useHeldPlaces } from './copies';
 import type { PlacesParams } from './list/params';
 import { CATEGORY_ICONS } from './terms';
@@ -34,6 +35,7 @@ export function Suggestions({ query, onSearch, onLeave }: SuggestionsProps): Rea
   const common = useCommon();
   const format = useFormat();
   const navigation = useNavigation();
+  const large = useLargeText();
   const { position } = usePosition();
   const { places } = useHeldPlaces();
   const entries = usePlaceSearch(useDeferredValue(query), position, SHOWN);
@@ -51,11 +53,13 @@ export function Suggestions({ query, onSearch, onLeave }: SuggestionsProps): Rea
       {entries.map((entry) => {
         const place = entry.placeId ? places.get(entry.placeId) : undefined;
         const city = entry.city === entry.name ? [] : [entry.city];
+        const where = [...city, common(entry.countryCode)].join(', ');
+        const distance = position && format.distance(distanceM(position, entry));
         return (
           <View key={entry.placeId ?? `${entry.name} ${toQueryPoint(entry)}`}>
             <Row
               title={entry.name}
-              detail={[...city, common(entry.countryCode)].join(', ')}
+              detail={large && distance ? `${where} · ${distance}` : where}
               before={
                 <IconSquare
                   size={36}
@@ -64,9 +68,10 @@ export function Suggestions({ query, onSearch, onLeave }: SuggestionsProps): Rea
                 />
               }
               after={
-                position && (
+                !large &&
+                distance && (
                   <Text variant="label" color="textMuted">
-                    {format.distance(distanceM(position, entry))}
+                    {distance}
                   </Text>
                 )
               }

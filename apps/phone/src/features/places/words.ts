@@ -27,6 +27,8 @@ export const { useT } = defineCatalogue('places', {
     browserSteps:
       'Tap the icon to the left of the address, then Permissions, and allow Location for this site.',
     noPosition: 'Your position was not found',
+    locate: 'Find my position',
+    abroad: 'You are far away, so distances are from Cotonou',
     around: 'Around {{town}}',
     searchFor: 'Search for “{{query}}”',
     suggestions: 'Suggestions',
@@ -59,6 +61,8 @@ export const { useT } = defineCatalogue('places', {
     browserSteps:
       'Touchez l’icône à gauche de l’adresse, puis Autorisations, et activez Position pour ce site.',
     noPosition: 'Votre position est introuvable',
+    locate: 'Me localiser',
+    abroad: 'Vous êtes loin : les distances partent de Cotonou',
     around: 'Autour de {{town}}',
     searchFor: 'Rechercher « {{query}} »',
     suggestions: 'Suggestions',

@@ -4,6 +4,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { useT } from './words';
 
 interface StepProps {
@@ -19,7 +20,7 @@ export function Step({ icon, title, body, action, children }: StepProps): ReactN
   return (
     <Screen title={useT()('title')} footer={action}>
       <Stack row gap="lg" align="flex-start" style={{ marginVertical: space.xs }}>
-        <IconSquare name={icon} size={56} />
+        {!useLargeText() && <IconSquare name={icon} size={56} />}
         <Stack grow gap="none">
           <Text variant="figure" role="heading" aria-level={2}>
             {title}

@@ -17,7 +17,7 @@ export interface ClusterIndex {
 
 /** About the width of a pin, so that two seldom cover each other. */
 const RADIUS = 40;
-/** Two pins that touch say more than the figure 2. */
+/** Two pins side by side say more than the figure 2. */
 const MIN_COUNT = 3;
 /** Closer than this, neighbours on one street are shown apart. */
 const LAST_CLUSTERED_ZOOM = 16;

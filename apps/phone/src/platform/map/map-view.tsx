@@ -29,6 +29,9 @@ interface MapViewProps extends MarkSources, Pick<SurfaceProps, 'label' | 'route'
   style?: StyleProp<ViewStyle>;
 }
 
+/** With the camera's own margin, this keeps what it fits out from under the zoom buttons. */
+const BUTTONS_ROOM = 40;
+
 /** The same object for as long as its content is the same. */
 function useSteady<T>(value: T): T {
   const text = JSON.stringify(value);
@@ -48,7 +51,18 @@ export function MapView(props: MapViewProps): ReactNode {
     height: Math.max(shape.target, frame.height - padding.top - padding.bottom),
   });
 
-  const wanted = useSteady(viewportFor(camera, size));
+  const [credits, setCredits] = useState<string[]>([]);
+  const [failed, setFailed] = useState(false);
+  const online = useOnline();
+  useEffect(() => {
+    if (online) setFailed(false);
+  }, [online]);
+  const sketched = failed || !hasBaseMap();
+  const Ground = sketched ? Sketch : Surface;
+  const zoomButtons = sketched && interactive;
+
+  const clearWidth = size.width - (zoomButtons ? 2 * BUTTONS_ROOM : 0);
+  const wanted = useSteady(viewportFor(camera, { ...size, width: clearWidth }));
   const subject =
     props.subject ?? (camera.kind === 'follow' ? 'follow' : JSON.stringify(wanted.centre));
   const [moved, setMoved] = useState<{ subject: string; viewport: Viewport } | null>(null);
@@ -58,15 +72,6 @@ export function MapView(props: MapViewProps): ReactNode {
   const zoomBy = (steps: number): void =>
     moveTo({ ...viewport, zoom: clampZoom(viewport.zoom + steps) });
   const marks = useMarks(props, viewport, size, moveTo);
-
-  const [credits, setCredits] = useState<string[]>([]);
-  const [failed, setFailed] = useState(false);
-  const online = useOnline();
-  useEffect(() => {
-    if (online) setFailed(false);
-  }, [online]);
-  const sketched = failed || !hasBaseMap();
-  const Ground = sketched ? Sketch : Surface;
 
   return (
     <View
@@ -89,7 +94,7 @@ export function MapView(props: MapViewProps): ReactNode {
               onPress={() => setMoved(null)}
             />
           )}
-          {sketched && interactive && (
+          {zoomButtons && (
             <>
               <IconButton icon="plus" paint="board" label={t('zoomIn')} onPress={() => zoomBy(1)} />
               <IconButton

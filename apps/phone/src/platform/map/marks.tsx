@@ -14,6 +14,7 @@ import {
   USER_SIZE,
   UserDrawing,
 } from './drawings';
+import { spreadApart } from './spread';
 import type { Mark } from './surface-props';
 import type { Size, Viewport } from './viewport';
 import { useT } from './words';
@@ -42,6 +43,8 @@ export interface MarkSources {
 }
 
 const NO_PINS: Pin[] = [];
+/** A sign without its pointer, which may lie over a neighbour. */
+const SIGN_ROOM = { width: pinSize(false).width + 2, height: pinSize(false).width };
 
 export function useMarks(
   { pins = NO_PINS, cluster, selectedId, onPinPress, user }: MarkSources,
@@ -61,9 +64,10 @@ export function useMarks(
   const chosen = selectedId && pins.find(({ id }) => id === selectedId);
   if (chosen) shown.add(chosen);
 
-  const marks = [...shown].map((pin): Mark => {
+  const placed = found ? spreadApart([...shown], viewport, SIGN_ROOM) : [...shown];
+  const marks = placed.map((pin): Mark => {
     const { id, lat, lng, label, icon = 'pin', text, tone = 'coral', dot } = pin;
-    const selected = pin === chosen;
+    const selected = id === selectedId;
     const look = JSON.stringify([scheme, icon, text, tone, selected, dot]);
     const common = { id, lat, lng, label, look, onPress: onPinPress && (() => onPinPress(id)) };
     if (dot) {

@@ -15,6 +15,7 @@ import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { toast } from '../../../ui/toast';
+import { useLargeText } from '../../../ui/use-large-text';
 import { useNow } from '../../../ui/use-now';
 import { OpenNow } from '../open-now';
 import { NavigateButton, RememberedWay } from '../route/navigate-button';
@@ -35,6 +36,7 @@ function Detail({ place, service }: { place: Place; service?: ServiceType }): Re
   const format = useFormat();
   const navigation = useNavigation();
   const nowMs = useNow();
+  const large = useLargeText();
   const { position } = usePosition();
   const name = placeName(place, useLanguage());
   const link = useAppLink(`/places/${place.id}`);
@@ -64,7 +66,7 @@ function Detail({ place, service }: { place: Place; service?: ServiceType }): Re
     >
       <CopyAge />
       <Stack row align="flex-start">
-        <IconSquare name={CATEGORY_ICONS[place.category]} size={56} />
+        {!large && <IconSquare name={CATEGORY_ICONS[place.category]} size={56} />}
         <Stack grow gap="xs">
           <Text variant="title" role="heading" aria-level={2} style={styles.name}>
             {name}

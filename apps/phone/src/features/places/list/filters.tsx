@@ -1,7 +1,9 @@
 import { CATEGORIES, SERVICE_TYPES, USUAL_SERVICES, type ServiceType } from '@carpool/rules/place';
 import type { PlaceFilter } from '@carpool/rules/place-filter';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Chip, ChipRow } from '../../../ui/chip';
+import { space } from '../../../ui/theme';
 import { CATEGORY_ICONS, useTerms } from '../terms';
 import { useT as usePlacesT } from '../words';
 import type { ListRequest } from './use-request';
@@ -16,17 +18,22 @@ export function CategoryChips({ request, onChange }: FiltersProps): ReactNode {
   const t = useT();
   const terms = useTerms();
   const { category: chosen, available } = request.filter;
+  const row = useRef<ScrollView>(null);
+  // Home's last chips would otherwise open a list whose own chip is off the screen.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    row.current?.scrollTo({ x: Math.max(0, layout.x - 3 * space.xxl), animated: false });
   return (
-    <ChipRow>
+    <ChipRow ref={row}>
       {[undefined, ...CATEGORIES].map((category) => (
-        <Chip
-          key={category ?? 'all'}
-          role="radio"
-          label={category ? terms(`category.${category}`) : t('all')}
-          icon={category && CATEGORY_ICONS[category]}
-          selected={category === chosen}
-          onPress={() => onChange({ ...request, filter: { category, available } })}
-        />
+        <View key={category ?? 'all'} onLayout={category === chosen ? reveal : undefined}>
+          <Chip
+            role="radio"
+            label={category ? terms(`category.${category}`) : t('all')}
+            icon={category && CATEGORY_ICONS[category]}
+            selected={category === chosen}
+            onPress={() => onChange({ ...request, filter: { category, available } })}
+          />
+        </View>
       ))}
     </ChipRow>
   );

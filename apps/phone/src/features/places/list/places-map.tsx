@@ -23,14 +23,14 @@ const NONE: Place[] = [];
 const NEAREST_IN_VIEW = 3;
 /** The nearest place is always in view; the next ones only if they are about as near. */
 const NEIGHBOURHOOD_M = 1500;
-/** Further than this from every place, the user is abroad, and the map shows the places alone. */
-const ABROAD_M = 300_000;
+/** Further than this from every place, the map shows the places alone. */
+const REMOTE_M = 300_000;
 
 /** The nearest places with their mirror images, which puts the origin in the middle of the view. */
 function pointsInView(origin: Point, rows: Place[]): Point[] {
   const nearest = rows.slice(0, NEAREST_IN_VIEW);
   const firstM = nearest[0] ? distanceM(origin, nearest[0]) : 0;
-  if (firstM > ABROAD_M) return nearest;
+  if (firstM > REMOTE_M) return nearest;
   return nearest
     .filter((place) => distanceM(origin, place) <= firstM + NEIGHBOURHOOD_M)
     .flatMap(({ lat, lng }) => [

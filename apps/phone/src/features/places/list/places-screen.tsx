@@ -2,17 +2,18 @@ import { toQueryPoint } from '@carpool/contract/shapes';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../../api/online';
-import { usePosition } from '../../../platform/use-position';
 import { IconButton } from '../../../ui/button';
 import type { ScreenProps } from '../../../ui/navigation';
 import { Screen } from '../../../ui/screen';
 import { OfflineTag } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { makeStyles, shape } from '../../../ui/theme';
+import { useLargeText } from '../../../ui/use-large-text';
 import { LocationBanner } from '../location-banner';
 import { MapSheet, type Snap } from '../map-sheet';
 import type { PlacesParams } from './params';
 import { useTerms } from '../terms';
+import { useOrigin } from '../use-origin';
 import { EmptyList } from './empty-list';
 import { CategoryChips, ServiceChips } from './filters';
 import { PlaceList } from './place-list';
@@ -48,9 +49,10 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
   const t = useT();
   const terms = useTerms();
   const styles = useStyles();
+  const large = useLargeText();
   const online = useOnline();
-  const whereabouts = usePosition({ ask: true });
-  const { position, status } = whereabouts;
+  const whereabouts = useOrigin();
+  const { position, status, abroad } = whereabouts;
   const request = useRequest(route.params ?? {}, position);
   const { filter, town } = request;
   const origin = town ?? position;
@@ -66,7 +68,8 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
   const subject = JSON.stringify([toParams(request), !origin]);
   const count = matches.length;
   // With no position or nothing to show, the explanation matters more than the map.
-  const snap = chosenSnap ?? (lost || (count === 0 && (!waiting || error)) ? 'full' : 'half');
+  const explaining = lost || (count === 0 && (!waiting || error));
+  const snap = chosenSnap ?? (explaining || large ? 'full' : 'half');
 
   function change(next: ListRequest, typed?: PlacesParams): void {
     setLimit(PAGE);
@@ -96,7 +99,8 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
         onSnap={setSnap}
         map={(covered) => (
           <PlacesMap
-            {...{ matches, rows, origin, position, subject, selectedId, covered }}
+            {...{ matches, rows, origin, subject, selectedId, covered }}
+            position={abroad ? null : position}
             service={filter.service}
             onSelect={select}
           />
@@ -119,7 +123,11 @@ export function PlacesScreen({ route, navigation }: ScreenProps<'Places'>): Reac
           origin={origin}
           selected={selectedId ? matches.find(({ id }) => id === selectedId) : undefined}
           subject={subject}
-          header={lost ? <LocationBanner {...whereabouts} consequence={t('sortedByName')} /> : null}
+          header={
+            lost || (abroad && !town) ? (
+              <LocationBanner {...whereabouts} consequence={t('sortedByName')} />
+            ) : null
+          }
           empty={
             <EmptyList
               {...{ request, error }}
