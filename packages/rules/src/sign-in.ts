@@ -13,6 +13,8 @@ export const MAX_FAILURES_PER_NUMBER = 100;
 /** Unused codes in 24 hours: for one requester, and for all unknown devices together. */
 export const MAX_UNUSED_CODES_PER_REQUESTER = 10;
 export const MAX_UNUSED_CODES_PER_NUMBER = 40;
+/** Paid messages in 24 hours that a number's owner may cause, so that one cannot use up the day's cap. */
+export const MAX_CODES_PER_OWNER = 50;
 
 /**
  * How long a requester waits after their latest wrong guess: a minute after the fifth, then four

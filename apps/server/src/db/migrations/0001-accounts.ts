@@ -32,6 +32,7 @@ create table sign_in_codes (
   requester text not null,
   known_device boolean not null,
   code_hash text,
+  signed_in boolean not null default false,
   attempts integer not null default 0,
   language text not null,
   message_id text unique,

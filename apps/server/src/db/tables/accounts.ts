@@ -27,8 +27,10 @@ export interface AccountsTables {
     /** A keyed hash of the device's key, or of the address when the device is unknown. */
     requester: string;
     knownDevice: boolean;
-    /** Null once a resend has replaced the code. */
+    /** Null once the code is used, or a resend has replaced it. */
     codeHash: string | null;
+    /** Its requester has since signed in, with this code or a later one. */
+    signedIn: Generated<boolean>;
     attempts: Generated<number>;
     language: Language;
     messageId: string | null;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@carpool/contract/errors';
 import type { Language } from '@carpool/rules/language';
 import {
+  MAX_CODES_PER_OWNER,
   MAX_UNUSED_CODES_PER_NUMBER,
   MAX_UNUSED_CODES_PER_REQUESTER,
   RESEND_AFTER_MS,
@@ -18,15 +19,17 @@ async function refuseIfTooOften(
   db: Db,
   phone: string,
   from: Requester,
-  nowMs: number,
+  { nowMs, paid }: { nowMs: number; paid: boolean },
 ): Promise<void> {
-  const unused = await db
+  const codes = await db
     .selectFrom('signInCodes')
-    .select(['requester', 'knownDevice', 'createdAt'])
+    .select(['requester', 'knownDevice', 'signedIn', 'createdAt'])
     .where('phone', '=', phone)
     .where('createdAt', '>', toIso(nowMs - DAY_MS))
     .orderBy('createdAt', 'desc')
     .execute();
+  const unused = codes.filter((code) => !code.signedIn);
+  const owners = paid ? codes.filter((code) => code.signedIn || code.knownDevice) : [];
   const own = unused.filter((code) => code.requester === from.requester);
   const strangers = from.knownDevice ? [] : unused.filter((code) => !code.knownDevice);
   const after = (code: { createdAt: string } | undefined, waitMs: number): number =>
@@ -34,6 +37,7 @@ async function refuseIfTooOften(
   const freeAtMs = Math.max(
     after(own[0], RESEND_AFTER_MS),
     after(own[MAX_UNUSED_CODES_PER_REQUESTER - 1], DAY_MS),
+    after(owners[MAX_CODES_PER_OWNER - 1], DAY_MS),
     after(strangers[MAX_UNUSED_CODES_PER_NUMBER - 1], DAY_MS),
   );
   if (nowMs < freeAtMs) {
@@ -51,12 +55,13 @@ export async function requestCode(
   const nowMs = deps.clock.now();
   const request = { id: randomUUID(), phone, language };
   const code = newCode(deps);
+  const paid = mode === 'production';
 
   await store.transact(async ({ db }) => {
     await lockNumber(db, phone);
     await refuseIfBlocked(db, phone, from, nowMs);
-    await refuseIfTooOften(db, phone, from, nowMs);
-    if (mode === 'production' && !(await takeMessage(db, config, phone, nowMs))) {
+    await refuseIfTooOften(db, phone, from, { nowMs, paid });
+    if (paid && !(await takeMessage(db, config, phone, nowMs))) {
       log.error('the daily cap on sign-in codes is reached: see DAILY_CODE_CAP');
       throw new ApiError('rate_limited');
     }
@@ -72,7 +77,7 @@ export async function requestCode(
       .values({ ...request, ...from, codeHash, createdAt: toIso(nowMs) })
       .execute();
   });
-  if (mode === 'demo') return request.id;
+  if (!paid) return request.id;
 
   const outcome = await deliver(deps, request, code);
   if (outcome === 'sent') return request.id;

@@ -54,7 +54,21 @@ export async function recordFailure(
     .execute();
 }
 
-/** Forgets a number's wrong guesses and unused codes, and with them every wait. */
+/** Ends the run of wrong guesses. The requester's codes are kept only to be counted. */
+export async function recordSuccess(
+  db: Db,
+  phone: string,
+  { requester }: Requester,
+): Promise<void> {
+  await db.deleteFrom('signInFailures').where('phone', '=', phone).execute();
+  await db
+    .updateTable('signInCodes')
+    .set({ codeHash: null, signedIn: true })
+    .where((eb) => eb.and({ phone, requester }))
+    .execute();
+}
+
+/** Forgets a number's wrong guesses and codes, and with them every wait. */
 export async function unlockSignIn(db: Db, phone: string): Promise<void> {
   await db.deleteFrom('signInFailures').where('phone', '=', phone).execute();
   await db.deleteFrom('signInCodes').where('phone', '=', phone).execute();

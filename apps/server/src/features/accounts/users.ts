@@ -31,12 +31,17 @@ export function ensureUser(
   phone: string,
   nowMs: number,
 ): Promise<{ id: string; suspendedAt: string | null }> {
-  return db
-    .insertInto('users')
-    .values({ phone, createdAt: toIso(nowMs) })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
-    .returning(['id', 'suspendedAt'])
-    .executeTakeFirstOrThrow();
+  return (
+    db
+      .insertInto('users')
+      .values({ phone, createdAt: toIso(nowMs) })
+      // Setting the number itself would lock the row against everything that refers to the user.
+      .onConflict((conflict) =>
+        conflict.column('phone').doUpdateSet({ createdAt: sql`users.created_at` }),
+      )
+      .returning(['id', 'suspendedAt'])
+      .executeTakeFirstOrThrow()
+  );
 }
 
 export const accountChanged = channel<{ userId: string }>('account-changed');

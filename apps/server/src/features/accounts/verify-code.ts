@@ -4,7 +4,7 @@ import type { Platform } from '../../platform/platform';
 import { sameSecret } from '../../platform/secret';
 import type { Requester } from './requester';
 import { startSession } from './sessions';
-import { lockNumber, recordFailure, refuseIfBlocked, unlockSignIn } from './sign-in-records';
+import { lockNumber, recordFailure, recordSuccess, refuseIfBlocked } from './sign-in-records';
 import { ensureUser } from './users';
 
 /** Checks a guess and starts a session, creating the account the first time. */
@@ -40,7 +40,7 @@ export async function verifyCode(
 
     const user = await ensureUser(db, phone, nowMs);
     if (user.suspendedAt) throw new ApiError('account_suspended');
-    await unlockSignIn(db, phone);
+    await recordSuccess(db, phone, issued);
     return { userId: user.id, token: await startSession(db, user.id, nowMs) };
   });
   if (!session) throw new ApiError('wrong_code');

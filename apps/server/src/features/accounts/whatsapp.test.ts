@@ -1,3 +1,4 @@
+import { MAX_CODES_PER_OWNER } from '@carpool/rules/sign-in';
 import { DAY_MS, MINUTE_MS } from '@carpool/rules/time';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { newPhone, refusal } from '../../../test/clients';
@@ -138,4 +139,15 @@ test('the daily cap keeps a part for existing accounts, and ignores refused mess
   expect(members).toEqual(['accepted', 'accepted', 'accepted', 'rate_limited']);
   server.clock.advance(DAY_MS);
   expect(await refusal(request(newPhone()))).toBe('accepted');
+});
+
+test("signing in again and again cannot use up everybody's cap", async () => {
+  for (let i = 1; i <= MAX_CODES_PER_OWNER; i++) {
+    await server.db.deleteFrom('signInDays').execute();
+    await request(togo);
+    await verify(togo, whatsapp.last.code);
+  }
+  expect(await refusal(request(togo))).toBe('resend_too_soon');
+  server.clock.advance(DAY_MS);
+  expect(await refusal(request(togo))).toBe('accepted');
 });
