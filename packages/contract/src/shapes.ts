@@ -8,7 +8,7 @@ export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 /** PostgreSQL takes neither the year 0 nor an offset of 16 hours, though ISO 8601 does. */
 export const timestamp = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true, error: 'Expected a time such as 2027-01-08T06:00:00Z' })
   .refine((at) => /^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/.test(at), 'Expected a real date and zone');
 export const country = z.enum(COUNTRIES);
 export const language = z.enum(LANGUAGES);

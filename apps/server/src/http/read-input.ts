@@ -6,9 +6,13 @@ import type { UploadedFile } from './handlers';
 
 const MAX_PROBLEMS_NAMED = 5;
 
+/** Zod words these two in JavaScript's terms, `undefined` and `NaN`, which no caller sent. */
+const inPlainWords: z.core.$ZodErrorMap = ({ input }) =>
+  input === undefined ? 'Required' : Number.isNaN(input) ? 'Expected a number' : undefined;
+
 export function parse(schema: z.ZodType | undefined, value: unknown): unknown {
   if (!schema) return undefined;
-  const result = schema.safeParse(value ?? {});
+  const result = schema.safeParse(value ?? {}, { error: inPlainWords });
   if (result.success) return result.data;
   const message = result.error.issues
     .slice(0, MAX_PROBLEMS_NAMED)
