@@ -9,7 +9,7 @@ import { runCarpool, startCarpool } from '../../test/process';
 import { hasRealData, realData } from '../../test/real-data';
 import { openDatabase } from '../db/database';
 import { readConfig } from '../platform/config';
-import { filesRoot, pathsUnder } from '../platform/files';
+import { filesRoot, openFiles, pathsUnder } from '../platform/files';
 import { createLog } from '../platform/log';
 
 /** Every row as PostgreSQL prints it, and every file. The sync epoch is meant to change. */
@@ -36,6 +36,7 @@ async function contentsOf({ dataDir, env }) {
 
 let source, archive, original, user, licence, cursor;
 const succeeded = { code: 0, output: expect.stringContaining('rows and all files') };
+const refused = (text) => ({ code: 1, output: expect.stringContaining(text) });
 
 async function sandboxFor(from) {
   const sandbox = await createSandbox(from);
@@ -88,18 +89,37 @@ test.skipIf(!hasPostgres)(
 
 test('existing data is replaced only when asked, and never by a damaged backup', async () => {
   const target = await sandboxFor(inject('template'));
-  await runCarpool(target, ['admin', 'add', '+22890112345']);
+  const { output } = await runCarpool(target, ['admin', 'add', '+22890112345']);
+  expect(output).toContain(`Created a production database in ${target.dataDir}`);
   const before = await contentsOf(target);
   const cut = join(target.dataDir, 'cut.tgz');
   await writeFile(cut, (await readFile(archive)).subarray(0, -20));
 
-  const refused = (text) => ({ code: 1, output: expect.stringContaining(text) });
   expect(await runCarpool(target, ['restore', archive])).toEqual(refused('--overwrite'));
   expect(await runCarpool(target, ['restore', '--overwrite', cut])).toEqual(
     refused('not a complete backup'),
   );
   expect(await contentsOf(target)).toEqual(before);
 
+  // As a killed restore would leave it.
+  await openFiles(join(target.dataDir, 'restore.tmp')).put(
+    'documents',
+    'jpg',
+    Buffer.from('papers'),
+  );
   expect(await runCarpool(target, ['restore', '--overwrite', archive])).toEqual(succeeded);
   expect(await contentsOf(target)).toEqual(original);
+}, 180_000);
+
+test('a forgotten or wrong database is neither backed up empty nor left to erase the files', async () => {
+  const target = await sandboxFor(inject('template'));
+  const { put, read } = openFiles(target.dataDir);
+  const path = await put('documents', 'jpg', Buffer.from('papers'));
+  expect(await runCarpool(target, ['backup', `${archive}.empty`])).toEqual(
+    refused('no carpool data'),
+  );
+  expect(await runCarpool(target, ['admin', 'add', '+22890112345'])).toEqual(
+    refused('holds the files of another'),
+  );
+  expect(String(await read(path))).toBe('papers');
 }, 180_000);

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { phone } from '@carpool/contract/shapes';
 import { formatPhone } from '@carpool/rules/phone';
 import { Command } from 'commander';
@@ -10,10 +9,15 @@ import { restore } from '../features/backup/restore';
 import { importFiles } from '../features/imports/command';
 import { importOsm } from '../features/osm/command';
 import { portNumber } from '../platform/config';
-import { OperatorError } from '../platform/operator-error';
 import { VERSION } from '../platform/version';
 import { demo } from './demo';
-import { dataDirOption, parsedBy, platformOptions, withPlatform } from './options';
+import {
+  dataDirOption,
+  parsedBy,
+  platformOptions,
+  withExistingPlatform,
+  withPlatform,
+} from './options';
 import { serve } from './serve';
 
 interface Data {
@@ -62,7 +66,7 @@ for (const [kind, formats] of [
 const admin = program.command('admin').description('manage administrators and sign-in blocks');
 
 command(admin, 'add', 'make a number an administrator')
-  .argument('<phone>', 'with its dial code', parsedBy(phone))
+  .argument('<phone>', 'with its dial code, in quotes if it has spaces', parsedBy(phone))
   .action((number: string, options: Data) =>
     withPlatform(options, async ({ store }) => {
       await store.transact((tx) => makeAdmin(tx, number));
@@ -71,25 +75,21 @@ command(admin, 'add', 'make a number an administrator')
   );
 
 command(admin, 'unlock', "clear a number's sign-in block")
-  .argument('<phone>', 'with its dial code', parsedBy(phone))
+  .argument('<phone>', 'with its dial code, in quotes if it has spaces', parsedBy(phone))
   .action((number: string, options: Data) =>
-    withPlatform(options, async ({ store }) => {
+    withExistingPlatform(options, async ({ store }) => {
       await unlockSignIn(store.db, number);
       console.log(`${formatPhone(number)} can sign in again.`);
     }),
   );
 
 command(program, 'backup <file>', 'save the database and files in one archive').action(
-  (file: string, options: Data) => {
-    const platform = platformOptions(options);
-    // A mistyped folder would otherwise be created, and backed up empty night after night.
-    if (!existsSync(platform.dataDir)) {
-      throw new OperatorError(`There is no data folder at ${platform.dataDir}. See --data-dir.`);
-    }
-    return withPlatform(options, async (opened) => {
-      console.log(`Saved ${totalRows(await backUp(opened, file))} rows and all files in ${file}.`);
-    });
-  },
+  (file: string, options: Data) =>
+    withExistingPlatform(options, async (platform) => {
+      console.log(
+        `Saved ${totalRows(await backUp(platform, file))} rows and all files in ${file}.`,
+      );
+    }),
 );
 
 command(program, 'restore <file>', 'load a backup, into either kind of database')

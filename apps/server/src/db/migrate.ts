@@ -29,17 +29,23 @@ export async function applyMigrations(db: Db, names = Object.keys(migrations)): 
 
 /**
  * Brings the schema up to date and returns the database's mark, setting it on a new one. It is one
- * transaction, so a server of the other mode leaves the database exactly as it found it.
+ * transaction, so a refusal, by `onNew` too, leaves the database exactly as it found it.
  */
-export function migrate(db: Db, wanted?: Mode): Promise<Mode> {
+export function migrate(
+  db: Db,
+  wanted: Mode | undefined,
+  onNew: (mode: Mode) => Promise<void>,
+): Promise<Mode> {
   return db.transaction().execute(async (trx) => {
     await lock(trx, 'schema');
     await applyMigrations(trx);
-    await trx
+    const marked = await trx
       .insertInto('installation')
       .values({ mode: wanted ?? 'production' })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .returning('mode')
+      .executeTakeFirst();
+    if (marked) await onNew(marked.mode);
     const { mode } = await trx.selectFrom('installation').select('mode').executeTakeFirstOrThrow();
     if (wanted && mode !== wanted) {
       throw new OperatorError(

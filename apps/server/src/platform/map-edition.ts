@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from '../db/database';
 import { channel } from './bus';
@@ -37,4 +39,17 @@ export function followEdition(
   const load = async (): Promise<void> => onEdition(await currentEdition(store.db, files));
   bus.onConnect(load);
   bus.on(editionChanged, load);
+}
+
+export async function removeEditionsBut(
+  files: Files,
+  kept: (MapEdition | undefined)[],
+): Promise<void> {
+  const root = editionsRoot(files);
+  for (const id of existsSync(root) ? await readdir(root) : []) {
+    if (kept.some((edition) => edition?.id === id)) continue;
+    // A folder that is half removed must not keep the name of a whole one.
+    await rename(join(root, id), join(root, `${id}-old`));
+    await rm(join(root, `${id}-old`), { recursive: true });
+  }
 }

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { access, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { access, mkdir, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { sql } from 'kysely';
@@ -11,6 +11,7 @@ import { renewEpochs } from '../../platform/catalogue';
 import { systemClock } from '../../platform/clock';
 import { filesRoot, pathsUnder, syncTree } from '../../platform/files';
 import { OperatorError } from '../../platform/operator-error';
+import { withScratch } from '../../platform/scratch';
 import { createStore } from '../../platform/store';
 import {
   manifest as manifestSchema,
@@ -25,7 +26,6 @@ import { dropSchemaContents, listTables, withoutCrossChecks, type Table } from '
 const BOOKKEEPING = ['installation', 'catalogue'];
 
 async function unpack(archive: string, staging: string): Promise<Manifest> {
-  await access(archive);
   try {
     // The asynchronous form goes on writing after it has failed.
     extract({
@@ -114,23 +114,21 @@ export async function restore(
   archive: string,
   { overwrite }: { overwrite?: boolean },
 ): Promise<Manifest> {
+  await access(archive);
   const root = filesRoot(options.dataDir);
   const database = await openDatabase({ ...options, exclusive: true });
-  const staging = await mkdtemp(join(options.dataDir, 'restore-'));
-  try {
-    await refuseIfInUse(database.db, overwrite);
+  const { db, connection } = database;
+  return withScratch(options.dataDir, 'restore', async (staging) => {
+    await refuseIfInUse(db, overwrite);
     const manifest = await unpack(archive, staging);
-    const store = createStore(database.db, new Bus(database.connection, options.log), systemClock);
+    const store = createStore(db, new Bus(connection, options.log), systemClock);
     const restored = await store.transact(async (tx) => {
       await lock(tx.db, 'schema');
       await loadDatabase(tx.db, manifest, staging);
       await renewEpochs(tx);
-      return moveFiles(join(staging, 'files'), root);
+      return moveFiles(filesRoot(staging), root);
     });
     for (const path of await pathsUnder(root)) if (!restored.has(path)) await rm(join(root, path));
     return manifest;
-  } finally {
-    await database.close();
-    await rm(staging, { recursive: true, force: true });
-  }
+  }).finally(() => database.close());
 }

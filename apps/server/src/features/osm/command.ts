@@ -1,13 +1,12 @@
-import { mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { tryLock } from 'fs-native-extensions';
-import { currentEdition } from '../../platform/map-edition';
+import { currentEdition, removeEditionsBut } from '../../platform/map-edition';
 import { OperatorError } from '../../platform/operator-error';
 import type { Platform } from '../../platform/platform';
+import { withScratch } from '../../platform/scratch';
 import { routerVersion } from '../routing/service';
 import { applyImport, type Changes } from './apply';
 import { COUNTRY_NAMES } from './coverage';
-import { finishEdition, hasEdition, removeEditionsBut } from './edition';
+import { finishEdition, hasEdition } from './edition';
 import { releaseMemory } from './memory';
 import { prepareImport, type ImportJob, type Prepared } from './prepare';
 import type { Say } from './progress';
@@ -63,18 +62,8 @@ export async function importOsm(platform: Platform, options: OsmOptions): Promis
   if (sources.length === 0)
     throw new OperatorError('Name a .osm.pbf file or URL, or add --download.');
 
-  const lock = await open(join(dataDir, 'import.lock'), 'a');
-  try {
-    if (!tryLock(lock.fd))
-      throw new OperatorError('Another import is running. Wait for it to end.');
-    const scratch = join(dataDir, 'import');
-    const clear = (): Promise<void> => rm(scratch, { recursive: true, force: true });
-    await clear();
-    await mkdir(scratch);
+  await withScratch(dataDir, 'import', async (scratch) => {
     const current = await currentEdition(store.db, files);
-    const draft = join(scratch, 'edition');
-    await run(platform, { sources, force, say, scratch, draft, current }).finally(clear);
-  } finally {
-    await lock.close();
-  }
+    await run(platform, { sources, force, say, scratch, draft: join(scratch, 'edition'), current });
+  });
 }

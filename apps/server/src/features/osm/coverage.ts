@@ -1,6 +1,8 @@
+import { borderLine } from '@carpool/geodata/borders';
 import { countryAt } from '@carpool/geodata/country-at';
 import { COUNTRIES, type Country } from '@carpool/rules/country';
-import { toPoint, type Point } from '@carpool/rules/geo';
+import { toLngLat, toPoint, type Point } from '@carpool/rules/geo';
+import { boundsOf } from '@carpool/rules/polygon';
 import { toVertex, vertexOf, type Extract } from './extract';
 import { toDegrees } from './geometry';
 import { isSite, roadClassOf } from './tags';
@@ -9,6 +11,18 @@ export const COUNTRY_NAMES: Record<Country, string> = { BJ: 'Benin', TG: 'Togo' 
 
 /** An extract is cut a little outside its country, and keeps whole any way that crosses the cut. */
 const SPILL = { withinM: 20_000, mostShare: 0.2 };
+
+/** Of a country's width and height. A box around either country reaches about half-way over the other. */
+const WHOLE_SHARE = 0.75;
+
+function spansCountry(points: Point[], country: Country): boolean {
+  const part = boundsOf(points.map(toLngLat));
+  const whole = boundsOf([...borderLine(country), ...borderLine('shared')]);
+  return (
+    part.east - part.west > WHOLE_SHARE * (whole.east - whole.west) &&
+    part.north - part.south > WHOLE_SHARE * (whole.north - whole.south)
+  );
+}
 
 /** The common border runs north to south, with Togo to the west. */
 function isNearNeighbour({ lat, lng }: Point, country: Country): boolean {
@@ -31,6 +45,10 @@ export function countriesCovered({ nodes, ways }: Extract): Country[] {
     country,
     inside: points.filter((point) => countryAt(point) === country),
   }));
+  const whole = found.filter(({ country, inside }) => spansCountry(inside, country));
+  if (whole.length > 0) return whole.map(({ country }) => country);
+
+  // The file is a region's or a city's.
   const total = found.reduce((sum, { inside }) => sum + inside.length, 0);
   return found
     .filter(({ country, inside }) => {

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { COUNTRIES, type Country } from '@carpool/rules/country';
@@ -64,17 +64,4 @@ export async function finishEdition(
   await mkdir(editionsRoot(files), { recursive: true });
   await rename(draft, join(editionsRoot(files), id));
   await syncPath(editionsRoot(files));
-}
-
-export async function removeEditionsBut(
-  files: Files,
-  kept: (MapEdition | undefined)[],
-): Promise<void> {
-  const root = editionsRoot(files);
-  for (const id of existsSync(root) ? await readdir(root) : []) {
-    if (kept.some((edition) => edition?.id === id)) continue;
-    // A folder that is half removed must not keep the name of a whole one.
-    await rename(join(root, id), join(root, `${id}-old`));
-    await rm(join(root, `${id}-old`), { recursive: true });
-  }
 }

@@ -131,6 +131,32 @@ test("each country's file replaces that country alone, and a repeat changes noth
   expect((await everything()).zones).toEqual(before.zones);
 });
 
+test('a box around one country leaves alone the part of the other that it holds', async () => {
+  const villages = {
+    Malanville: [3.38, 11.86],
+    Natitingou: [1.38, 10.3],
+    Lokossa: [1.72, 6.64],
+    Kalalé: [3.38, 10.29],
+    Porga: [0.97, 11.03],
+    Aného: [1.59, 6.23],
+    Kara: [1.19, 9.55],
+    Kpalimé: [0.63, 6.9],
+    Cinkassé: [0.02, 11.09],
+  };
+  const box = (west: number, east: number) =>
+    Object.entries(villages).reduce(
+      (extract, [name, at], i) =>
+        at[0] > west && at[0] < east
+          ? extract.node(i + 1, at, { place: 'village', name })
+          : extract,
+      new TestExtract(),
+    );
+  expect(await runImport(server, [box(-1, 4)])).toContain('Imported Benin and Togo:');
+  expect(await runImport(server, [box(-0.15, 1.81)])).toContain('Imported Togo:');
+  expect(await runImport(server, [box(0.77, 3.85)])).toContain('Imported Benin:');
+  expect((await server.api.syncLocalities()).items).toHaveLength(9);
+});
+
 test("a newer extract updates the import, and keeps a manager's and an administrator's work", async () => {
   await runImport(server, [
     smallBenin()
@@ -205,7 +231,7 @@ test('a wrong, cut or partial file is refused with its cause, and changes nothin
     await expect(runImport(server, sources)).rejects.toThrow(message);
   }
   expect(await everything()).toEqual(before);
-  expect(await readdir(server.platform.dataDir)).not.toContain('import');
+  expect(await readdir(server.platform.dataDir)).not.toContain('import.tmp');
   expect(await runImport(server, [smallBenin()], { force: true })).toContain('60 removed');
 });
 

@@ -1,11 +1,16 @@
 import { rm } from 'node:fs/promises';
+import Module from 'node:module';
+import { join } from 'node:path';
 import { unpackRoute } from '@carpool/contract/routing/compact';
-import { expect, test } from 'vitest';
+import { list } from 'tar';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { refusal } from '../../../test/clients';
 import { runImport, smallBenin, smallTogo } from '../../../test/osm';
 import { runCarpool } from '../../../test/process';
 import { useTestServer } from '../../../test/server';
-import { editionsRoot } from '../../platform/map-edition';
+import { currentEdition, editionsRoot } from '../../platform/map-edition';
+import { backUp } from '../backup/backup';
+import { MAX_WAITING_ROUTES } from './routes';
 import { routerVersion } from './service';
 import { toSteps } from './steps';
 
@@ -25,6 +30,11 @@ test('before any import, a route is the straight line at 50 km/h, and says so', 
       [1.22, 6.13],
     ],
   });
+});
+
+test('says in plain words what is missing or not a number', async () => {
+  const { error } = await (await fetch(`${server.url}/route?to=2,7&heading=north`)).json();
+  expect(error.message).toBe('from: Required; heading: Expected a number');
 });
 
 test.each([
@@ -139,6 +149,38 @@ withValhalla('takes a new road at once, but never one that lies abroad', async (
   const alongBorder = await route('2.65,6.44', '2.7,7.4');
   expect(alongBorder.kind).toBe('road');
   expect(alongBorder.geometry).not.toContainEqual([2.85, 7.4]);
+});
+
+withValhalla('refuses routes while too many wait, and serves them again afterwards', async () => {
+  const { handlers } = server.app.features.find((feature) => 'route' in feature.handlers);
+  const query = { from: { lng: 2.42, lat: 6.37 }, to: { lng: 2.3, lat: 6.38 } };
+  const burst = Array.from({ length: MAX_WAITING_ROUTES + 1 }, () => handlers.route({ query }));
+  expect((await Promise.all(burst.map(refusal))).slice(-2)).toEqual(['accepted', 'rate_limited']);
+  expect((await route(COTONOU, NORTH)).kind).toBe('road');
+});
+
+test('without a Valhalla binary, an import says so, and routes are straight lines', async () => {
+  const load = Module._load;
+  const spy = vi.spyOn(Module, '_load').mockImplementation((name, ...rest) => {
+    if (name.includes('valhalla')) throw new Error('Unsupported platform');
+    return load(name, ...rest);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await server.restart();
+  expect((await route(COTONOU, NORTH)).kind).toBe('straight');
+  expect(await runImport(server, [smallBenin()])).toMatch(/straight lines[^]*Imported Benin/);
+  expect((await route(COTONOU, NORTH)).kind).toBe('straight');
+});
+
+test('a backup holds the roads in use, and not those that they replaced', async () => {
+  const { platform } = server;
+  const [file, editions] = [join(platform.dataDir, 'backup.tgz'), new Set()];
+  await backUp(platform, file);
+  await list({
+    file,
+    onReadEntry: ({ path }) => editions.add(/^files\/map\/(\w+)/.exec(path)?.[1]),
+  });
+  expect([...editions]).toEqual([undefined, (await currentEdition(server.db, platform.files)).id]);
 });
 
 test('a server whose tiles have gone still starts, and draws straight lines', async () => {
