@@ -3,15 +3,15 @@ import { courseOf, delayMs, type Course } from '@carpool/rules/carpool/course';
 import type { LocatedPoint } from '@carpool/rules/carpool/planning';
 import { pointsOf, type Itinerary, type NamedPoint } from '@carpool/rules/carpool/trip';
 import type { Country } from '@carpool/rules/country';
-import { distanceM, METRES_PER_DEGREE, toPoint, type LngLat, type Point } from '@carpool/rules/geo';
+import { distanceM, toPoint, type LngLat, type Point } from '@carpool/rules/geo';
 import { countryAt } from '@carpool/geodata/country-at';
 import { decodePolyline, encodePolyline } from '@carpool/rules/polyline';
 import type { RouteProvider } from '@carpool/rules/route';
 import { sql, type Expression } from 'kysely';
-import simplify from 'simplify-js';
 import { jsonb, type Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { sha256 } from '../../platform/secret';
+import { simplifyLine } from '../../platform/simplify';
 import type { Tx } from '../../platform/store';
 import { anyOf, idsOf, type TripRow } from './rows';
 
@@ -63,9 +63,7 @@ function thin(geometry: LngLat[], points: NamedPoint[]): Pick<RouteRow, 'points'
     const last = i === points.length - 1;
     const end =
       i === 0 ? 0 : last ? geometry.length - 1 : vertexNear(geometry, { lat, lng }, start);
-    const leg = geometry.slice(start, end + 1).map(([x, y]) => ({ x, y }));
-    const thinned = simplify(leg, TOLERANCE_M / METRES_PER_DEGREE, true);
-    for (const { x, y } of thinned.slice(1)) kept.push([x, y]);
+    kept.push(...simplifyLine(geometry.slice(start, end + 1), TOLERANCE_M).slice(1));
     start = end;
     return { label, lat, lng, vertex: kept.length - 1 };
   });
