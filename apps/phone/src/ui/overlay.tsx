@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { useColumnWidth } from './column';
@@ -6,6 +6,9 @@ import { useTopmost } from './layers';
 
 const useSheets = create(() => ({ ids: [] as string[] }));
 const useOverlay = create<{ content: ReactNode }>(() => ({ content: null }));
+
+/** The height of the sheet that the overlay floats over, if any. */
+export const SheetHeight = createContext(0);
 
 /** Floats over the screens. A sheet is a window of its own, so the content moves into it. */
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
@@ -17,14 +20,16 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** The overlay's place in a sheet. */
-export function SheetOverlay(): ReactNode {
+export function SheetOverlay({ sheetHeight }: { sheetHeight: number }): ReactNode {
   const topmost = useTopmost(useSheets);
   const { content } = useOverlay();
   const width = useColumnWidth();
   if (!topmost || !content) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.window]}>
-      <View style={[styles.column, { width }]}>{content}</View>
+      <View style={[styles.column, { width }]}>
+        <SheetHeight value={sheetHeight}>{content}</SheetHeight>
+      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommon } from '../i18n/words';
@@ -22,6 +22,7 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetFram
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const t = useCommon();
+  const [height, setHeight] = useState(0);
   return (
     <Modal
       transparent
@@ -40,7 +41,10 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetFram
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <View
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
           <PaintContext value="wall">
             <Stack row style={styles.header}>
               <Text variant="sign" role="heading" aria-level={2} style={styles.tall}>
@@ -55,7 +59,7 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetFram
           </PaintContext>
         </View>
       </KeyboardAvoidingView>
-      <SheetOverlay />
+      <SheetOverlay sheetHeight={height} />
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   PanResponder,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumnWidth } from '../../ui/column';
+import { SheetHeight } from '../../ui/overlay';
 import { space } from '../../ui/theme';
 import { useDrivingSettings } from './settings';
 
@@ -31,7 +32,11 @@ export function Floating({ size, children }: FloatingProps): ReactNode {
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const roomX = Math.max(1, width - size.width - 2 * space.sm);
-  const roomY = Math.max(1, height - top - bottom - size.height - 2 * space.sm);
+  const roomAbove = (covered: number): number =>
+    height - top - covered - size.height - 2 * space.sm;
+  // It keeps above a sheet that leaves it room, or its ✕ would be taken for the sheet's.
+  const aboveSheet = roomAbove(Math.max(bottom, useContext(SheetHeight)));
+  const roomY = Math.max(1, aboveSheet > 0 ? aboveSheet : roomAbove(bottom));
   const [offset] = useState(() => new Animated.ValueXY({ x: bubbleX * roomX, y: bubbleY * roomY }));
   useLayoutEffect(
     () => offset.setValue({ x: bubbleX * roomX, y: bubbleY * roomY }),
