@@ -8,6 +8,8 @@ const server = (engine: string) => ({
     name: engine,
     include: ['apps/server/**/*.test.ts'],
     exclude: ['**/node_modules/**', ...(engine === 'postgres' ? ENGINE_SPECIFIC : [])],
+    // Loading the server costs more than most files' tests.
+    isolate: false,
     env: { TEST_ENGINE: engine },
     globalSetup: 'apps/server/test/prepare-databases.ts',
     setupFiles: 'scripts/seed-properties.ts',
@@ -22,6 +24,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
+          isolate: false,
           include: ['packages/**/*.test.ts', 'apps/office/**/*.test.ts'],
           setupFiles: 'scripts/seed-properties.ts',
           testTimeout: 60_000,

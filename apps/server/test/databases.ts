@@ -31,9 +31,9 @@ async function onPostgres(statement: string): Promise<void> {
 }
 
 /** A new data folder with an empty database, or with a copy of a template. */
-export async function createSandbox(from: Engine | Template): Promise<Sandbox> {
+export async function createSandbox(from: Engine | Template, parent = tmpdir()): Promise<Sandbox> {
   const { engine, source } = typeof from === 'string' ? { engine: from, source: undefined } : from;
-  const dataDir = await mkdtemp(join(tmpdir(), 'carpool-test-'));
+  const dataDir = await mkdtemp(join(parent, 'carpool-test-'));
   const removeFolder = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
   if (engine === 'embedded') {
     if (source) await cp(source, dataDir, { recursive: true });

@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { readConfig } from '../src/platform/config';
 import { createLog } from '../src/platform/log';
@@ -8,6 +11,8 @@ declare module 'vitest' {
   interface ProvidedContext {
     /** Migrated, empty and marked demo. */
     template: Template;
+    /** A folder that is removed after the run. */
+    scratch: string;
   }
 }
 
@@ -22,5 +27,7 @@ export default async function prepareDatabases(project: TestProject): Promise<()
   });
   await platform.close();
   project.provide('template', sandbox.template);
-  return () => sandbox.remove();
+  const scratch = await mkdtemp(join(tmpdir(), 'carpool-tests-'));
+  project.provide('scratch', scratch);
+  return () => sandbox.remove().then(() => rm(scratch, { recursive: true }));
 }

@@ -1,10 +1,9 @@
 import { rm } from 'node:fs/promises';
 import type { PublicTopic } from '@carpool/contract/live';
-import { sql } from 'kysely';
-import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 import { createApp, type App } from '../src/app';
-import { applyMigrations, type Mode } from '../src/db/migrate';
-import { openDatabase, type Database, type Db } from '../src/db/database';
+import type { Mode } from '../src/db/migrate';
+import type { Db } from '../src/db/database';
 import { startSession } from '../src/features/accounts/sessions';
 import { ensureUser } from '../src/features/accounts/users';
 import { readConfig } from '../src/platform/config';
@@ -12,8 +11,9 @@ import { filesRoot } from '../src/platform/files';
 import { createLog } from '../src/platform/log';
 import { openPlatform, type OpenPlatform } from '../src/platform/platform';
 import { apiAt, newPhone, type Api, type TestUser } from './clients';
-import { createSandbox, type Engine, type Sandbox } from './databases';
+import type { Engine, Sandbox } from './databases';
 import { openLive, type LiveSocket } from './live-socket';
+import { reuseDatabase, type ReusedDatabase } from './reused-database';
 
 export const engine = process.env.TEST_ENGINE as Engine;
 
@@ -109,34 +109,18 @@ export class TestServer {
   }
 }
 
-/** Empties the database by rebuilding it, so that rows which migrations insert are there again. */
-async function reset(db: Db): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await sql`set local synchronous_commit = off`.execute(trx);
-    await sql`drop schema public cascade`.execute(trx);
-    await sql`create schema public`.execute(trx);
-    await applyMigrations(trx);
-  });
-}
-
 /** Gives each test of the file a freshly started server on an empty database. */
 export function useTestServer(options: TestServerOptions = {}): TestServer {
   const server = new TestServer(options);
-  // Holds the embedded engine open between tests; each server attaches to it.
-  let database: Database;
-
+  let database: ReusedDatabase;
   beforeAll(async () => {
-    const sandbox = (server.sandbox = await createSandbox(inject('template')));
-    const config = readConfig(sandbox.env);
-    database = await openDatabase({ config, dataDir: sandbox.dataDir, log: createLog('silent') });
+    database = await reuseDatabase();
+    server.sandbox = database.sandbox;
   });
-  afterAll(async () => {
-    await database.close();
-    await server.sandbox.remove();
-  });
+  afterAll(() => database.release());
 
   (options.shared ? beforeAll : beforeEach)(async () => {
-    await reset(database.db);
+    await database.empty();
     await rm(filesRoot(server.sandbox.dataDir), { recursive: true, force: true });
     server.clock.set(START_MS);
     server.logs = [];

@@ -38,6 +38,8 @@ afterAll(async () => {
   await Promise.all(clients.map((client) => client.end()));
   await gateway.close();
   await engine.close();
+  fsync.mockRestore();
+  syncBuiltinESMExports();
   await sandbox.remove();
 });
 
