@@ -123,6 +123,22 @@ it('keeps the old copy, on screen and on disk, until a reset has arrived whole',
   expect(copy.ids()).toEqual(['a', 'b']);
 });
 
+it('takes up a first sync where the app was closed, and calls it whole only at its end', async () => {
+  reply({ reset: true, ids: ['a'], cursor: '1', more: true });
+  fetchPage.mockRejectedValueOnce(new Error('No connection'));
+  await launch().sync();
+  await leaveApp();
+
+  const again = launch();
+  await again.open();
+  expect(again.useState.getState().syncedAt).toBeNull();
+  reply({ ids: ['b'] });
+  await again.sync();
+  expect(cursorsSent()).toEqual([undefined, '1', '1']);
+  expect(again.ids()).toEqual(['a', 'b']);
+  expect(again.useState.getState().syncedAt).not.toBeNull();
+});
+
 it('does not lose an event that overtakes the first sync', async () => {
   const copy = launch();
   const send = laterReply();

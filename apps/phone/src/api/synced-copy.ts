@@ -84,8 +84,13 @@ export function createSyncedCopy<Item, Data>(
     syncedAt: null,
     error: null,
   }));
+  /** With no whole copy to protect, pages are stored as they come and need not be paid for twice. */
+  const isFirstSync = (): boolean => useState.getState().syncedAt === null;
   const file = createCopyFile(options.name, options.format, {
-    content: () => ({ cursor: shown.cursor, items: shown.contents.all() }),
+    content() {
+      const { cursor, contents } = isFirstSync() ? filling : shown;
+      return { cursor, items: contents.all() };
+    },
     syncedAt: () => useState.getState().syncedAt,
   });
 
@@ -109,6 +114,7 @@ export function createSyncedCopy<Item, Data>(
       if (page.reset) filling = { contents: options.contents(), cursor: undefined };
       filling.cursor = page.cursor;
       if (apply(filling.contents, page) && filling === shown) publish();
+      else if (page.more && isFirstSync()) file.save('items');
       more = page.more;
     }
     const replaced = filling !== shown;
