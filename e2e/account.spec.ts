@@ -77,6 +77,7 @@ test('check 12: Write to us stores the message and confirms it', async ({ server
   await button(page, 'About').click();
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await expect(page.getByRole('link', { name: /OpenStreetMap/ })).toBeVisible();
+  await expect(button(page, 'Facebook')).toBeVisible();
   const message = { subject: 'Station à Sèmè', body: 'Elle ferme à 22 h.\n<b>Merci</b>' };
   await field(page, 'Subject').fill(message.subject);
   await field(page, 'Message').fill(message.body);
