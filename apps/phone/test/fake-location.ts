@@ -50,7 +50,7 @@ export const locationModule = {
   getForegroundPermissionsAsync: jest.fn(answer),
   requestForegroundPermissionsAsync: jest.fn(answer),
   hasServicesEnabledAsync: async () => phoneLocation.servicesEnabled,
-  enableNetworkProviderAsync: async () => requireAccess(),
+  enableNetworkProviderAsync: jest.fn(async () => requireAccess()),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(async () => {
     requireAccess();

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { useForeground } from './foreground';
+import { switchLocationOn } from './location';
 import { toReading, type PositionListener, type PositionSource } from './position-source';
 
 const TASK = 'driving';
@@ -38,8 +39,7 @@ function untilForeground(): Promise<void> {
 }
 
 async function prepareAndroid(): Promise<void> {
-  // Shows the system's "turn on location" question, and rejects if it is declined.
-  if (!(await Location.hasServicesEnabledAsync())) await Location.enableNetworkProviderAsync();
+  await switchLocationOn();
   // A refusal only hides the ongoing notification.
   if (Number(Platform.Version) >= ANDROID_13) {
     await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');

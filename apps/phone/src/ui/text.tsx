@@ -1,7 +1,9 @@
+import type { ColorRole } from '@carpool/contract/palette';
 import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
-import { SLAB_FONT, type ColorRole } from './palette';
 import { useInk } from './theme';
+
+const SLAB_FONT = 'Alfa Slab One';
 
 const variants = StyleSheet.create({
   display: { fontFamily: SLAB_FONT, fontSize: 30, lineHeight: 36 },

@@ -1,3 +1,4 @@
+import { PALETTES } from '@carpool/contract/palette';
 import { packGeometry } from '@carpool/contract/zones/packed';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
@@ -12,7 +13,6 @@ import {
 } from '../../../test/fake-location';
 import { renderPart, setOnline, settle, toasts } from '../../../test/render';
 import { useForeground } from '../../platform/foreground';
-import { PALETTES } from '../../ui/palette';
 import { HomeScreen } from '../home/home-screen';
 import { DrivingOverlay, registerDrivingTask } from './parts';
 import { startDriving, stopDriving, useDrivingMode } from './session';

@@ -6,8 +6,7 @@ import { confirm } from '../../ui/confirm';
 import type { Origin } from './use-origin';
 import { useT } from './words';
 
-interface LocationBannerProps extends Omit<Origin, 'abroad'> {
-  abroad?: boolean;
+interface LocationBannerProps extends Origin {
   /** What the screen does without a position. */
   consequence: string;
 }

@@ -6,9 +6,9 @@ import { straightRoute } from '@carpool/rules/route';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Speech from 'expo-speech';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import NativeMap from 'react-native-maps';
-import { deliverFixes, phoneLocation } from '../../../test/fake-location';
+import { deliverFixes, locationModule, phoneLocation } from '../../../test/fake-location';
 import { aUser, pushLive, renderApp, renderPart, serve, setOnline } from '../../../test/render';
 import { MapView } from '../../platform/map/map-view';
 import { useForeground } from '../../platform/foreground';
@@ -116,6 +116,27 @@ describe('the list', () => {
     await waitFor(() => expect(names()).toEqual(['Zénith', 'Manguier', 'Baobab']));
   });
 
+  it('starts from Cotonou for someone far away, and says so', async () => {
+    phoneLocation.position = { lat: 48.85, lng: 2.35 };
+    await renderApp('Places');
+    await screen.findByText('You are far away, so distances are from Cotonou');
+    expect(names()).toEqual(['Zénith', 'Manguier', 'Baobab']);
+    expect(screen.queryByLabelText('Your position')).toBeNull();
+  });
+
+  it('offers to switch location on, which only Android lets an app do', async () => {
+    phoneLocation.servicesEnabled = false;
+    const question = locationModule.enableNetworkProviderAsync;
+    const switchOn = async () => void (phoneLocation.servicesEnabled = true);
+    await renderApp('Places');
+    await screen.findByText('Your position was not found');
+    if (Platform.OS === 'ios') await switchOn();
+    else question.mockImplementationOnce(switchOn);
+    await press('Find my position');
+    await waitFor(() => expect(names()).toEqual(['Zénith', 'Manguier', 'Baobab']));
+    expect(question).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
+
   it('reads a typed service as a filter, and ignores nonsense in a link', async () => {
     const params = { query: 'Gasoil', available: 'true', category: 'x', town: 'x', at: 'y' };
     await renderApp('Places', { params: params as never });
@@ -160,10 +181,15 @@ describe('the map', () => {
 });
 
 describe('a place', () => {
-  it('keeps the newer of two events, whichever comes last, and can be called', async () => {
+  it('keeps the newer of two events, whichever comes last, and can be called and shared', async () => {
     await renderApp('PlaceDetail', { params: { id: far.id } });
     await press(/Call/);
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+2290197123456');
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await press('Share');
+    expect(share).toHaveBeenCalledWith({
+      message: `Baobab\nhttp://localhost:3000/app/places/${far.id}`,
+    });
     await pushLive({ type: 'place_changed', place: farRanOut });
     await pushLive({ type: 'place_changed', place: far });
     expect(screen.getByText('Out of stock')).toBeTruthy();

@@ -1,2 +1,0 @@
-export * from '@carpool/contract/palette';
-export const SLAB_FONT = 'Alfa Slab One';
