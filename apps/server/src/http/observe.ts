@@ -28,8 +28,9 @@ export function observe(
 
   app.addHook('onResponse', (request, { statusCode: status, elapsedTime: ms }, done) => {
     const { method } = request;
-    const route = request.routeOptions.url ?? 'unknown';
     const routine = method === 'GET' && status < 400 && ms < SLOW_MS;
+    if (routine && !token && !log.isLevelEnabled('debug')) return done();
+    const route = request.routeOptions.url ?? 'unknown';
     log[routine ? 'debug' : 'info']({ method, route, status, ms: Math.round(ms) }, 'request');
     if (token) durations.observe({ method, route, status }, ms / 1000);
     done();

@@ -21,7 +21,7 @@ export function parse(schema: z.ZodType | undefined, value: unknown): unknown {
   throw new ApiError('invalid_input', { message });
 }
 
-interface Upload {
+export interface Upload {
   fields: Record<string, unknown>;
   file: UploadedFile;
 }

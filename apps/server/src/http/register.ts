@@ -2,7 +2,7 @@ import type { Access, Endpoint, InputPart } from '@carpool/contract/endpoint';
 import { ApiError } from '@carpool/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { RawReply, type Caller, type UploadedFile } from './handlers';
-import { parse, readUpload } from './read-input';
+import { parse, readUpload, type Upload } from './read-input';
 
 export type AnyRequest = Record<InputPart, unknown> & {
   caller: Caller | undefined;
@@ -61,22 +61,29 @@ export function registerEndpoint(
   }
 
   const onRequest = [guards.limit(endpoint), access === 'public' ? undefined : identify];
+  /** What memory can answer is sent without a promise, which would cost more than the answer. */
+  function answer(request: FastifyRequest, reply: FastifyReply, upload?: Upload): unknown {
+    const result = run({
+      caller: request.caller,
+      address: () => request.ip,
+      params: parse(endpoint.params, request.params),
+      query: parse(endpoint.query, request.query),
+      headers: parse(endpoint.headers, request.headers),
+      body: parse(endpoint.body, upload ? upload.fields : request.body),
+      file: upload?.file,
+    });
+    if (result instanceof Promise) return result.then((value) => send(reply, endpoint, value));
+    send(reply, endpoint, result);
+  }
+
+  const { upload } = endpoint;
   app.route({
     method,
     url: path,
     onRequest: onRequest.filter((hook) => hook !== undefined),
-    async handler(request, reply) {
-      const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
-      const result = run({
-        caller: request.caller,
-        address: () => request.ip,
-        params: parse(endpoint.params, request.params),
-        query: parse(endpoint.query, request.query),
-        headers: parse(endpoint.headers, request.headers),
-        body: parse(endpoint.body, upload ? upload.fields : request.body),
-        file: upload?.file,
-      });
-      return send(reply, endpoint, result instanceof Promise ? await result : result);
-    },
+    handler: upload
+      ? async (request, reply) =>
+          answer(request, reply, await readUpload(request, upload.maxBytes)) ?? reply
+      : (request, reply) => answer(request, reply),
   });
 }

@@ -18,6 +18,8 @@ const OFF_ROAD_M = 100;
 const OFF_ROAD_MS = 30 / KMH_PER_MS;
 /** Less than a lane, yet it halves the vertices. */
 const TOLERANCE_M = 2;
+/** Thinning costs more for each vertex the longer the line, so a route is thinned in pieces. */
+const VERTICES_PER_PIECE = 64;
 
 interface Leg {
   shape: string;
@@ -53,8 +55,11 @@ function thinned(shape: LngLat[], steps: RouteStep[]): { geometry: LngLat[]; ste
   const geometry = shape.slice(0, 1);
   let reached = 0;
   const extendTo = (index: number): number => {
-    geometry.push(...simplifyLine(shape.slice(reached, index + 1), TOLERANCE_M).slice(1));
-    reached = index;
+    while (reached < index) {
+      const end = Math.min(index, reached + VERTICES_PER_PIECE);
+      geometry.push(...simplifyLine(shape.slice(reached, end + 1), TOLERANCE_M).slice(1));
+      reached = end;
+    }
     return geometry.length - 1;
   };
   const moved = steps.map((step) => ({
