@@ -4,14 +4,14 @@ import { ApiError } from '@carpool/contract/errors';
 import type { List } from '@carpool/contract/shapes';
 import { toIso } from '@carpool/rules/time';
 import { sql } from 'kysely';
+import { pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
-import { readCursor, toPage } from '../../db/paging';
 import type { Tx } from '../../platform/store';
 import { announceAccountChange } from '../accounts/service';
 import { announceBooking } from './announce';
 import { partyOf } from './bookings';
 import { refuse } from './refuse';
-import { findBooking, findTrip, timeAndId } from './rows';
+import { findBooking, findTrip } from './rows';
 
 export async function rateBooking(
   tx: Tx,
@@ -51,18 +51,12 @@ export async function rateBooking(
 export async function listDriverReviews(
   db: Db,
   tripId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  paging: Paging,
 ): Promise<List<Review>> {
   const { driverId } = await findTrip(db, tripId);
-  const after = readCursor(cursor, timeAndId);
-  const rows = await db
+  const reviews = db
     .selectFrom('ratings')
     .select(['id', 'stars', 'comment', 'createdAt'])
-    .where('driverId', '=', driverId)
-    .where(after ? sql<boolean>`(created_at, id) < (${sql.join(after)})` : sql.lit(true))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.createdAt, row.id]);
+    .where('driverId', '=', driverId);
+  return pageByAge(reviews, 'newest', paging);
 }

@@ -5,12 +5,12 @@ import type { List } from '@carpool/contract/shapes';
 import { canReportNoShow } from '@carpool/rules/carpool/booking';
 import { DAY_MS, toIso } from '@carpool/rules/time';
 import { sql, type Expression } from 'kysely';
+import { pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
-import { readCursor, toPage } from '../../db/paging';
 import type { Tx } from '../../platform/store';
 import { partyOf } from './bookings';
 import { notFound, refuse } from './refuse';
-import { findBooking, lockTrip, lockUser, timeAndId } from './rows';
+import { findBooking, lockTrip, lockUser } from './rows';
 
 export async function addReport(
   tx: Tx,
@@ -55,9 +55,10 @@ const person = (column: 'reporter_id' | 'reported_id') => sql<Report['reporter']
 async function readReports(
   db: Db,
   condition: Expression<boolean>,
-  { order, limit }: { order: 'asc' | 'desc'; limit: number },
-): Promise<Report[]> {
-  const rows = await db
+  first: 'oldest' | 'newest',
+  paging: Paging,
+): Promise<List<Report>> {
+  const reports = db
     .selectFrom('reports')
     .innerJoin('trips', 'trips.id', 'reports.tripId')
     .selectAll('reports')
@@ -68,30 +69,22 @@ async function readReports(
         select greatest(count(*), 1) from reports others where reported_id = reports.reported_id
       )`.as('reportsAgainst'),
     )
-    .where(condition)
-    .orderBy('reports.createdAt', order)
-    .orderBy('reports.id', order)
-    .limit(limit)
-    .execute();
-  return rows.map(({ tripId, fromLabel, fromCountry, toLabel, departAt, ...report }) => ({
-    ...report,
-    trip: { id: tripId, fromLabel, fromCountry, toLabel, departAt },
-  }));
+    .where(condition);
+  const page = await pageByAge(reports, first, paging, 'reports');
+  const items = page.items.map(
+    ({ tripId, fromLabel, fromCountry, toLabel, departAt, ...report }) => ({
+      ...report,
+      trip: { id: tripId, fromLabel, fromCountry, toLabel, departAt },
+    }),
+  );
+  return { ...page, items };
 }
 
-export async function listReports(
+export const listReports = (
   db: Db,
-  { status, cursor, limit }: { status: Report['status']; cursor?: string; limit: number },
-): Promise<List<Report>> {
-  const after = readCursor(cursor, timeAndId);
-  const [order, beyond] = status === 'open' ? (['asc', '>'] as const) : (['desc', '<'] as const);
-  const next = after
-    ? sql`(reports.created_at, reports.id) ${sql.raw(beyond)} (${sql.join(after)})`
-    : sql`true`;
-  const condition = sql<boolean>`reports.status = ${status} and ${next}`;
-  const rows = await readReports(db, condition, { order, limit: limit + 1 });
-  return toPage(rows, limit, (row) => [row.createdAt, row.id]);
-}
+  { status, ...paging }: Paging & { status: Report['status'] },
+): Promise<List<Report>> =>
+  readReports(db, sql`reports.status = ${status}`, status === 'open' ? 'oldest' : 'newest', paging);
 
 /** A report that a colleague has already resolved keeps their note. */
 export async function resolveReport(tx: Tx, id: string, note?: string | null): Promise<Report> {
@@ -100,7 +93,8 @@ export async function resolveReport(tx: Tx, id: string, note?: string | null): P
     .set({ status: 'resolved', note: note || null, resolvedAt: toIso(tx.nowMs) })
     .where((eb) => eb.and({ id, status: 'open' }))
     .execute();
-  const [report] = await readReports(tx.db, sql`reports.id = ${id}`, { order: 'asc', limit: 1 });
+  const [report] = (await readReports(tx.db, sql`reports.id = ${id}`, 'oldest', { limit: 1 }))
+    .items;
   if (!report) throw notFound();
   return report;
 }

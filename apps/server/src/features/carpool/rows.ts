@@ -1,9 +1,7 @@
 import { ApiError } from '@carpool/contract/errors';
-import { id as uuid, timestamp } from '@carpool/contract/shapes';
 import { ACTIVE_STATUSES } from '@carpool/rules/carpool/booking';
 import { toIso } from '@carpool/rules/time';
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { Tx } from '../../platform/store';
@@ -16,9 +14,6 @@ export type BookingRow = Selectable<Tables['bookings']>;
 export const anyOf = (ids: readonly string[]): Expression<string> => sql`any(${ids})`;
 
 export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
-
-/** The cursor of a list that is sorted by a time. */
-export const timeAndId = z.tuple([timestamp, uuid]);
 
 /** Trips that are not cancelled and have not left. */
 export const isUpcoming = (nowMs: number): Expression<SqlBool> =>

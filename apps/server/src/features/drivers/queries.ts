@@ -1,11 +1,10 @@
 import type { driversEndpoints } from '@carpool/contract/drivers/endpoints';
 import type { DocumentToReview, DriverDocument } from '@carpool/contract/drivers/schemas';
 import type { ParsedInput } from '@carpool/contract/endpoint';
-import { id, timestamp, type List } from '@carpool/contract/shapes';
+import type { List } from '@carpool/contract/shapes';
 import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
-import { z } from 'zod';
+import { pageByAge } from '../../db/by-age';
 import type { Db } from '../../db/database';
-import { readCursor, toPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 
 export const DOCUMENT_COLUMNS = [
@@ -31,35 +30,23 @@ export function listDocuments(db: Db, ownerId: string): Promise<DriverDocument[]
 
 type ReviewQuery = ParsedInput<typeof driversEndpoints.listDocumentsToReview>['query'];
 
-const sortKey = z.tuple([timestamp.regex(/^2/), id]);
-
 export async function listDocumentsToReview(
   db: Db,
-  { ownerId, status = ownerId ? undefined : 'pending', cursor, limit }: ReviewQuery,
+  { ownerId, status = ownerId ? undefined : 'pending', ...paging }: ReviewQuery,
 ): Promise<List<DocumentToReview>> {
-  const after = readCursor(cursor, sortKey);
-  // The queue is first come, first served; past decisions are looked up from the latest.
-  const [direction, beyond] =
-    status === 'pending' ? (['asc', '>'] as const) : (['desc', '<'] as const);
-  let query = db
+  const documents = db
     .selectFrom('documents')
     .innerJoin('users', 'users.id', 'ownerId')
     .select([...DOCUMENT_COLUMNS, 'displayName', 'phone'])
-    .orderBy('documents.createdAt', direction)
-    .orderBy('documents.id', direction)
-    .limit(limit + 1);
-  if (status) query = query.where('status', '=', status);
-  if (ownerId) query = query.where('ownerId', '=', ownerId);
-  if (after) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('documents.createdAt', 'documents.id'), beyond, eb.tuple(...after)),
-    );
-  }
-  const rows = (await query.execute()).map(({ displayName, phone, ...document }) => ({
+    .where((eb) => eb.and({ status, ownerId }));
+  // The queue is first come, first served; past decisions are looked up from the latest.
+  const first = status === 'pending' ? 'oldest' : 'newest';
+  const page = await pageByAge(documents, first, paging, 'documents');
+  const items = page.items.map(({ displayName, phone, ...document }) => ({
     ...document,
     owner: { id: document.ownerId, displayName, phone },
   }));
-  return toPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return { ...page, items };
 }
 
 /** Deletes documents and returns their images' paths, to be removed once that has committed. */

@@ -1,9 +1,9 @@
 import type { AuditEntry, AuditSubject } from '@carpool/contract/office/schemas';
 import { id as idSchema, type List } from '@carpool/contract/shapes';
 import { sql } from 'kysely';
+import { pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
 import { personAt } from './columns';
-import { pageByAge, type Paging } from './keyset';
 
 /** Every id that an entry mentions: its subject, then others such as a merge's duplicate. */
 const idsIn = ({ subjectId, details }: { subjectId: string | null; details: object }): string[] =>

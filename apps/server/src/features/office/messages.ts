@@ -3,9 +3,9 @@ import type { ContactMessage, MessageStatus } from '@carpool/contract/office/sch
 import type { List } from '@carpool/contract/shapes';
 import { toIso } from '@carpool/rules/time';
 import { sql, type RawBuilder } from 'kysely';
+import { pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
 import { personAt } from './columns';
-import { pageByAge, type Paging } from './keyset';
 
 const sender = personAt('contactMessages.userId').as('sender');
 

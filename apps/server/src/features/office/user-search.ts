@@ -2,9 +2,9 @@ import type { Account, UserGroup } from '@carpool/contract/office/schemas';
 import type { List } from '@carpool/contract/shapes';
 import { nameWords } from '@carpool/rules/names';
 import { sql, type RawBuilder } from 'kysely';
+import { byAge, pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
 import { rolesColumn } from '../accounts/service';
-import { byAge, pageByAge, type Paging } from './keyset';
 
 /** Whole or partial, with or without its dial code, and with or without Benin's leading 01. */
 function byPhone(digits: string): RawBuilder<boolean> {

@@ -1,12 +1,11 @@
 import { ApiError } from '@carpool/contract/errors';
 import type { AdminClaim } from '@carpool/contract/places/admin-schemas';
 import type { Claim } from '@carpool/contract/places/schemas';
-import { id, timestamp, type List } from '@carpool/contract/shapes';
+import type { List } from '@carpool/contract/shapes';
 import { toIso } from '@carpool/rules/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
+import { pageByAge, type Paging } from '../../db/by-age';
 import type { Db } from '../../db/database';
-import { readCursor, toPage } from '../../db/paging';
 import { lockCollection } from '../../platform/catalogue';
 import type { Tx } from '../../platform/store';
 import { notify } from '../notifications/service';
@@ -22,42 +21,36 @@ const MAX_SHOWN_TO_THEIR_AUTHOR = 50;
 async function findClaims(
   db: Db,
   condition: Expression<SqlBool>,
-  limit: number,
-  order: 'asc' | 'desc' = 'asc',
-): Promise<AdminClaim[]> {
-  const rows = await db
+  paging: Paging,
+  first: 'oldest' | 'newest' = 'oldest',
+): Promise<List<AdminClaim>> {
+  const claims = db
     .selectFrom('placeClaims as claims')
     .innerJoin('users', 'users.id', 'userId')
     .innerJoin('places', 'places.id', 'placeId')
     .selectAll('claims')
     .select(['users.phone', 'displayName', 'places.phone as placePhone', 'city as placeCity'])
     .select(['name', 'brand', 'category', 'locality'])
-    .where(condition)
-    .orderBy('claims.createdAt', order)
-    .orderBy('claims.id', order)
-    .limit(limit)
-    .execute();
-  return rows.map((row) => ({ ...row, placeName: publicName(row) }));
+    .where(condition);
+  const page = await pageByAge(claims, first, paging, 'claims');
+  return { ...page, items: page.items.map((row) => ({ ...row, placeName: publicName(row) })) };
 }
 
 async function getClaim(db: Db, claimId: string): Promise<AdminClaim> {
-  const [claim] = await findClaims(db, sql`claims.id = ${claimId}`, 1);
+  const [claim] = (await findClaims(db, sql`claims.id = ${claimId}`, { limit: 1 })).items;
   if (!claim) throw new ApiError('not_found');
   return claim;
 }
 
-export const listOwnClaims = (db: Db, userId: string): Promise<Claim[]> =>
-  findClaims(db, sql`user_id = ${userId}`, MAX_SHOWN_TO_THEIR_AUTHOR, 'desc');
-
-export async function listClaims(
-  db: Db,
-  { status, cursor, limit }: { status: Claim['status']; cursor?: string; limit: number },
-): Promise<List<AdminClaim>> {
-  const key = readCursor(cursor, z.tuple([timestamp, id]));
-  const after = key ? sql`and (claims.created_at, claims.id) > (${sql.join(key)})` : sql``;
-  const claims = await findClaims(db, sql`status = ${status} ${after}`, limit + 1);
-  return toPage(claims, limit, (claim) => [claim.createdAt, claim.id]);
+export async function listOwnClaims(db: Db, userId: string): Promise<Claim[]> {
+  const paging = { limit: MAX_SHOWN_TO_THEIR_AUTHOR };
+  return (await findClaims(db, sql`user_id = ${userId}`, paging, 'newest')).items;
 }
+
+export const listClaims = (
+  db: Db,
+  { status, ...paging }: Paging & { status: Claim['status'] },
+): Promise<List<AdminClaim>> => findClaims(db, sql`status = ${status}`, paging);
 
 export async function claimPlace(tx: Tx, station: Station, note: string): Promise<Claim> {
   const { userId, placeId } = station;
@@ -65,7 +58,7 @@ export async function claimPlace(tx: Tx, station: Station, note: string): Promis
   requireOpen(await loadRecord(tx.db, placeId));
   if (await manages(tx.db, station)) throw new ApiError('already_manager');
   const mine = sql<boolean>`user_id = ${userId} and status = 'pending'`;
-  const waiting = await findClaims(tx.db, mine, MAX_WAITING);
+  const { items: waiting } = await findClaims(tx.db, mine, { limit: MAX_WAITING });
   const same = waiting.find((claim) => claim.placeId === placeId);
   if (same) return same;
   if (waiting.length >= MAX_WAITING) throw new ApiError('too_many_claims');
