@@ -1,3 +1,4 @@
+import { DAY_MS } from '@carpool/rules/time';
 import {
   BOHICON,
   bookAndAccept,
@@ -63,6 +64,8 @@ test('check 9: accepting a booking for the last two seats fills the trip and hid
   const driver = await newDriver(server, 'Conducteur Exemple');
   const trip = await publish(driver, { to: LOME, departAt: tomorrowAt('07:00'), seatsTotal: 2 });
   const [driverPage, page] = [await device(), await device()];
+  // Both phones' clocks are set past the departure, which is for the server to decide.
+  for (const each of [driverPage, page]) await each.clock.setSystemTime(Date.now() + 3 * DAY_MS);
   await openSignedIn(driverPage, driver, '/app/i-drive');
 
   // A guest gets as far as Book, signs in, and finds the two seats still chosen.
@@ -81,6 +84,7 @@ test('check 9: accepting a booking for the last two seats fills the trip and hid
 
   await button(driverPage, 'Accept Passager').click();
   await expect(button(driverPage, /Full.*2 seats booked/)).toBeVisible();
+  await expect(button(driverPage, 'Call Passager Exemple')).toBeVisible();
   await expect(booking).toContainText(/Accepted.*Conducteur Exemple\W*New\+229.*Plate AB 1234 RB/);
   await expectAccessible(page);
   expect(await server.api.getTrip(on(trip))).toMatchObject({ seatsLeft: 0, status: 'full' });

@@ -9,6 +9,9 @@ export type Handlers = { [N in Name]?: Handler<Table[N]> };
 
 let handlers: Handlers = {};
 
+/** Set `behindMs` to have the phone's clock run late, or early, against the server's. */
+export const phoneClock = { behindMs: 0 };
+
 /** Every request so far, with its input as the real server would have parsed it. */
 export const requests: { name: Name; input: Record<string, unknown>; token?: string }[] = [];
 
@@ -20,6 +23,7 @@ export function serve(added: Handlers) {
 export function resetServer() {
   handlers = {};
   requests.length = 0;
+  phoneClock.behindMs = 0;
 }
 
 function route(method: string, path: string) {
@@ -33,6 +37,10 @@ function route(method: string, path: string) {
 const reply = (status: number, body: unknown) => ({
   ok: status < 400,
   status,
+  headers: new Map([
+    ['cache-control', 'no-store'],
+    ['date', new Date(Date.now() + phoneClock.behindMs).toUTCString()],
+  ]),
   json: async () => JSON.parse(JSON.stringify(body)),
   text: async () => JSON.stringify(body),
 });

@@ -8,6 +8,7 @@ import * as Burnt from 'burnt';
 import type { ComponentType, ReactElement } from 'react';
 import { useConnection } from '../src/api/online';
 import { queryClient } from '../src/api/query-client';
+import { useClockGap } from '../src/api/server-clock';
 import { useSession } from '../src/api/session';
 import { Providers } from '../src/app/providers';
 import { useLanguageChoice } from '../src/i18n/language';
@@ -17,7 +18,7 @@ import type { Routes } from '../src/ui/navigation';
 import { resetServer, serve, type Handlers } from './fake-server';
 import { openSocket } from './fake-socket';
 
-export { requests, serve } from './fake-server';
+export { phoneClock, requests, serve } from './fake-server';
 export { aUser } from './users';
 
 // The first render of a file compiles the screens, slowly on a busy machine.
@@ -101,6 +102,7 @@ afterEach(() => {
   // Closes the channel and stops probing.
   useForeground.setState(false);
   useConnection.setState({ connected: true, reachable: true });
+  useClockGap.setState({ gapMs: 0 });
   queryClient.clear();
   resetServer();
   jest.mocked(Burnt.toast).mockClear();

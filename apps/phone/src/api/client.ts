@@ -3,6 +3,7 @@ import { endpoints } from '@carpool/contract/endpoints';
 import { ApiError, NetworkError } from '@carpool/contract/errors';
 import { serverUrl } from '../platform/server-address';
 import { reportReachable, useConnection } from './online';
+import { noteServerTime } from './server-clock';
 import { currentToken, endSession } from './session';
 
 /**
@@ -26,7 +27,15 @@ export async function request<T>(send: () => Promise<T>, signal?: AbortSignal): 
   }
 }
 
-const client = createClient(endpoints, { baseUrl: serverUrl, token: currentToken });
+const client = createClient(endpoints, {
+  baseUrl: serverUrl,
+  token: currentToken,
+  async fetch(url, init) {
+    const response = await fetch(url, init);
+    noteServerTime(response.headers);
+    return response;
+  },
+});
 
 type Call = (input?: { signal?: AbortSignal }) => Promise<unknown>;
 

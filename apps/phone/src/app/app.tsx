@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccountSync } from '../api/account';
-import { CarpoolLive } from '../features/carpool/parts';
+import { CarpoolLive } from '../features/carpool/live';
 import { DrivingOverlay } from '../features/driving/parts';
 import { NotificationsLive } from '../features/notifications/parts';
 import { PlacesSync } from '../features/places/parts';

@@ -11,14 +11,16 @@ import { signInScreens } from '../features/sign-in/screens';
 import { stationScreens } from '../features/station/screens';
 import type { Routes, ScreenEntry } from '../ui/navigation';
 
+const carpoolPages = () => import('./carpool-pages');
+
 /** Every screen but Home, which is not loaded lazily. */
 export const screens = Object.entries({
   ...placesScreens,
   ...stationScreens,
   ...drivingScreens,
   ...guidanceScreens,
-  ...carpoolScreens,
-  ...iDriveScreens,
+  ...carpoolScreens(carpoolPages),
+  ...iDriveScreens(carpoolPages),
   ...notificationsScreens,
   ...signInScreens,
   ...aboutScreens,

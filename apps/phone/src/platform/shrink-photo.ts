@@ -14,7 +14,8 @@ export interface Photo {
 /** A JPEG no larger than the given side, from the picker's copy of a photo. */
 export async function shrinkPhoto(picked: string, sidePx: number, quality: number): Promise<Photo> {
   const uri = await Image.compress(picked, {
-    compressionMethod: 'manual',
+    // On Android, 'manual' decodes every pixel first: 200 MB for a 50-megapixel camera.
+    compressionMethod: 'auto',
     maxWidth: sidePx,
     maxHeight: sidePx,
     quality,

@@ -2,9 +2,12 @@ import { MAX_REPEATS } from '@carpool/rules/carpool/planning';
 import { MAX_STOPS, passengerSeats, PRICE_XOF } from '@carpool/rules/carpool/trip';
 import { z } from 'zod';
 import { VEHICLE_SEATS } from '../drivers/schemas';
-import { id, lat, lng, paging, queryNumber, queryPoint, text, timestamp } from '../shapes';
+import { country, id, lat, lng, paging, queryNumber, queryPoint, text, timestamp } from '../shapes';
 
-export const namedPoint = z.object({ label: text(200), lat, lng });
+const namedPoint = z.object({ label: text(200), lat, lng });
+
+/** A point as the app holds it, with the country on whose clocks its times are read. */
+export const locatedPointInput = namedPoint.extend({ country });
 
 const seats = z.number().int().min(1).max(passengerSeats(VEHICLE_SEATS.max));
 

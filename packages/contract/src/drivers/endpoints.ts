@@ -26,7 +26,10 @@ export const driversEndpoints = defineEndpoints({
     access: 'user',
     summary: 'Add a vehicle; its seats include the driver’s',
     creates: true,
-    body: vehicleInput,
+    body: vehicleInput.extend({
+      /** Chosen by the caller, so that a retry saves the same vehicle and adds no other. */
+      id: id.optional(),
+    }),
     output: vehicle,
   },
   updateVehicle: {

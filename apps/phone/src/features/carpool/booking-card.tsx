@@ -4,6 +4,7 @@ import {
   canReportNoShow,
   contactIsVisible,
   isActive,
+  isAgreed,
 } from '@carpool/rules/carpool/booking';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
@@ -15,7 +16,7 @@ import { useNavigation } from '../../ui/navigation';
 import { Rule, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { BookingBadge } from './booking-badge';
 import { Contact } from './contact';
 import { DayLine } from './day-line';
@@ -37,7 +38,7 @@ interface BookingProps {
 function CancelLink({ booking, trip }: BookingProps): ReactNode {
   const t = useT();
   const cancel = useTripChange(trip.id, () => api.cancelBooking({ params: { id: booking.id } }));
-  if (actionProblem('cancel', booking, trip, useNow())) return null;
+  if (actionProblem('cancel', booking, trip, useServerNow())) return null;
   async function ask(): Promise<void> {
     const confirmed = await confirm({
       title: t('cancelTitle'),
@@ -97,24 +98,35 @@ export function BookingCard({
   const { status, reason, seats } = booking;
   // The driver's note is about the origin, which a passenger on the way never sees.
   const spot = (!booking.pickup && trip.meetingPoint) || t('agreeSpot');
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const disclosed = contactIsVisible(status, trip.departAt, nowMs) ? booking : undefined;
   const plate = disclosed?.plate;
   const reportable = !onOpen || canReportNoShow(status, trip.departAt, nowMs);
   const ends = endsOf(trip, booking);
-  const note = reason ?? (status === 'pending' && 'waiting');
+  // On the trip's own screen, only a seat that is agreed is worth saying twice.
+  const brief = !onOpen && !isAgreed(status);
+  const note = reason ?? (status === 'pending' && (trip.sample ? 'waitingForSample' : 'waiting'));
   const cost = `${shared('seats', { count: seats })} · ${format.money(seats * trip.priceXof)}`;
   return (
     <Board role="group" aria-label={t('yourBooking')}>
-      <DayLine start={ends[0]} badge={<BookingBadge status={status} />} />
-      <Timeline trip={trip} points={ends} />
+      {brief ? (
+        <Stack row wrap gap="sm" justify="space-between">
+          <Text variant="title">{t('yourBooking')}</Text>
+          <BookingBadge status={status} />
+        </Stack>
+      ) : (
+        <DayLine start={ends[0]} badge={<BookingBadge status={status} />} />
+      )}
+      {(!brief || booking.pickup || booking.dropoff) && <Timeline trip={trip} points={ends} />}
       {note && (
         <Text variant="caption" aria-live="polite">
           {t(note)}
         </Text>
       )}
       <Rule />
-      <Person name={disclosed?.contact?.name ?? trip.driver.firstName} rating={trip.driver} />
+      {!brief && (
+        <Person name={disclosed?.contact?.name ?? trip.driver.firstName} rating={trip.driver} />
+      )}
       <Contact trip={trip} booking={booking} />
       {status === 'accepted' && <Fact icon="pin" label={shared('meetingPoint')} text={spot} />}
       {!!plate && <Fact icon="car" label={describeVehicle(trip)} text={t('plate', { plate })} />}

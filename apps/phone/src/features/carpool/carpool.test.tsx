@@ -1,23 +1,14 @@
-import { HOUR_MS, toIso } from '@carpool/rules/time';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ApiError } from '@carpool/contract/errors';
+import { DAY_MS, HOUR_MS, toIso } from '@carpool/rules/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
-import {
-  aUser,
-  pushLive,
-  renderApp,
-  requests,
-  serve,
-  setOnline,
-  toasts,
-} from '../../../test/render';
+import { expectToast, lostReply, press, sent } from '../../../test/actions';
+import { aUser, phoneClock, pushLive, renderApp, serve, setOnline } from '../../../test/render';
 import { aBooking, aTrip, TRIP_DAY } from '../../../test/trips';
+import { rideOn, toBookingInput } from './ride';
 import { readSearch, toParams } from './search-params';
 
 const trip = aTrip();
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const sent = (name: string) =>
-  requests.filter((each) => each.name === name).map((each) => each.input);
 const contact = { name: 'Driver Sample', phone: '+22890112345' };
 
 it('searches by name and shows each time on its own country’s clocks', async () => {
@@ -54,7 +45,7 @@ it('books nothing offline, and retries a lost reply under the same key', async (
   await renderApp('TripDetail', {
     params: { id: trip.id },
     user: aUser(),
-    server: { getTrip: () => trip, createBooking: () => Promise.reject(new TypeError('lost')) },
+    server: { getTrip: () => trip, createBooking: lostReply },
   });
   await screen.findByText('154 km · about 3 h');
   await setOnline(false);
@@ -66,18 +57,58 @@ it('books nothing offline, and retries a lost reply under the same key', async (
   await press(/^Book/);
   await screen.findByText('No connection, try again');
   await press('Seats: more');
-  await press(/^Book/);
-  await screen.findByText('No connection, try again');
-  await press('Seats: fewer');
   const myBooking = aBooking();
   serve({ createBooking: () => ({ ...myBooking, trip }), getTrip: () => ({ ...trip, myBooking }) });
   await press(/^Book/);
 
   await screen.findByText('Pending');
-  await waitFor(() => expect(toasts()).toContain('Request sent to the driver'));
-  const [first, other, retry] = sent('createBooking').map((input) => input.headers);
+  await expectToast('Request sent to the driver');
+  const [first, retry] = sent('createBooking').map((input) => input.headers);
+  expect(first).toEqual({ 'idempotency-key': expect.any(String) });
   expect(retry).toEqual(first);
-  expect(other).not.toEqual(first);
+
+  const declined = aBooking({ status: 'declined', reason: 'by_driver' });
+  serve({ getTrip: () => ({ ...trip, myBooking: declined }), createBooking: lostReply });
+  await pushLive({ type: 'trip_changed', tripId: trip.id, status: 'open', seatsLeft: 3 });
+  await press(/^Book/);
+  await screen.findByText('No connection, try again');
+  expect(sent('createBooking')[2]!.headers).not.toEqual(first);
+});
+
+it.each([
+  ['a year ahead', -365 * DAY_MS, HOUR_MS, 'Book'],
+  ['a year behind', 365 * DAY_MS, -HOUR_MS, 'Find another trip'],
+])('goes by the server’s clock on a phone set %s', async (_, behindMs, leavesInMs, action) => {
+  phoneClock.behindMs = behindMs;
+  const departAt = toIso(Date.now() + behindMs + leavesInMs);
+  await renderApp('TripDetail', {
+    params: { id: trip.id },
+    server: { getTrip: () => aTrip({ departAt }) },
+  });
+  expect(await screen.findByRole('button', { name: action })).toBeOnTheScreen();
+});
+
+it('shows someone who joins on the way their own time among the stops', async () => {
+  const from = '1.8153,6.2515,BJ,Grand-Popo';
+  await renderApp('TripDetail', { params: { id: trip.id, from }, server: { getTrip: () => trip } });
+  await screen.findByText('You get on here');
+  expect(screen.root).toHaveTextContent(
+    /07:00Cotonou.*~08:30Grand-PopoYou get on here.*~09:00LoméYou get off here/,
+  );
+});
+
+it('asks for no pick-up in the town that the trip leaves from, wherever a map centres it', () => {
+  const asked = (label: string, lat: number) =>
+    toBookingInput(trip, rideOn(trip, { pickup: { label, lat, lng: 2.42, country: 'BJ' } })).pickup;
+  expect(asked('Cotonou', 6.38)).toBeNull();
+  expect(asked('Akpakpa', 6.38)).toMatchObject({ label: 'Akpakpa' });
+  expect(asked('Cotonou', 6.45)).toMatchObject({ lat: 6.45 });
+});
+
+it('leads from a link to no trip to the search', async () => {
+  await renderApp('TripDetail', { params: { id: trip.id } });
+  await screen.findByText('Trip not found');
+  expect(screen.getByRole('button', { name: 'Find a trip' })).toBeOnTheScreen();
 });
 
 it('shares a link that opens the trip', async () => {
@@ -89,21 +120,19 @@ it('shares a link that opens the trip', async () => {
   );
 });
 
-it('offers Call and WhatsApp as soon as the driver accepts', async () => {
+it('offers Call and WhatsApp once accepted, also offline with My bookings never opened', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const booking = { ...aBooking(), trip };
-  await renderApp('MyBookings', {
-    user: aUser(),
-    server: { listBookings: () => ({ items: [booking] }) },
-  });
-  await screen.findByText('Pending');
-  expect(screen.queryByText('Call')).toBeNull();
+  await renderApp('CarpoolSearch', { user: aUser() });
 
   const status = 'accepted';
   serve({
     listBookings: () => ({ items: [{ ...booking, status, contact, plate: 'TG 1234 AB' }] }),
   });
   await pushLive({ type: 'booking_changed', bookingId: booking.id, tripId: trip.id, status });
+  await waitFor(() => expect(sent('listBookings')).toHaveLength(1));
+  await setOnline(false);
+  await press('My bookings');
   await screen.findByText('Plate TG 1234 AB');
   await press('Call Driver Sample');
   await press('WhatsApp Driver Sample');
@@ -113,7 +142,7 @@ it('offers Call and WhatsApp as soon as the driver accepts', async () => {
   ]);
 });
 
-it('after the trip, hides a number that it still holds and takes a no-show report', async () => {
+it('after the trip, hides a number that it still holds, and takes a report and a rating', async () => {
   const past = aTrip({ status: 'done', departAt: toIso(Date.now() - 61 * HOUR_MS) });
   const booking = {
     ...aBooking({ status: 'completed', contact, plate: 'TG 1234 AB' }),
@@ -130,8 +159,16 @@ it('after the trip, hides a number that it still holds and takes a no-show repor
   await press('Report a no-show or a problem');
   await press('Did not show up', 'radio');
   await press('Send');
-  await waitFor(() => expect(toasts()).toContain('Report sent. Thank you.'));
+  await expectToast('Report sent. Thank you.');
   expect(sent('createReport')).toMatchObject([
     { body: { bookingId: booking.id, reason: 'no_show' } },
   ]);
+
+  serve({ getBooking: () => booking, rateBooking: lostReply });
+  await press('4 stars', 'radio');
+  await press('Send');
+  await screen.findByText('No connection, try again');
+  serve({ rateBooking: () => Promise.reject(new ApiError('already_rated')) });
+  await press('Send');
+  await expectToast('Thank you for your rating');
 });

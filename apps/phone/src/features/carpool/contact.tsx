@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { follow } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { useTripWords } from './shared-words';
 import { describeRide } from './trip-points';
 
@@ -17,7 +17,7 @@ import { describeRide } from './trip-points';
 export function Contact({ trip, booking }: { trip: TripSummary; booking: TripBooking }): ReactNode {
   const t = useTripWords();
   const format = useFormat();
-  const visible = contactIsVisible(booking.status, trip.departAt, useNow());
+  const visible = contactIsVisible(booking.status, trip.departAt, useServerNow());
   if (!booking.contact || !visible) return null;
   const { phone } = booking.contact;
   const name = booking.contact.name ?? formatPhone(phone);

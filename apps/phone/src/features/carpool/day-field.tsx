@@ -11,7 +11,7 @@ import { SelectField, type SelectProps } from '../../ui/select-field';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { useTripWords } from './shared-words';
 
 interface CalendarProps {
@@ -93,7 +93,7 @@ interface DayFieldProps extends Omit<SelectProps, 'label'>, Omit<CalendarProps, 
 /** A day on one country's calendar. The system's picker would use the phone's own zone. */
 export function DayField({ value, country, onChange, ...field }: DayFieldProps): ReactNode {
   const t = useTripWords();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const text = useFormat().day(instantOf({ date: value, time: '12:00' }, country), country, nowMs);
   const [open, setOpen] = useState(false);
   function choose(date: string): void {

@@ -2,6 +2,7 @@ import { defineErrorTexts } from '../../i18n/errors';
 
 defineErrorTexts({
   en: {
+    idempotency_key_reused: 'Your earlier try went through, without this last change',
     own_trip: 'You cannot book your own trip',
     trip_cancelled: 'This trip was cancelled',
     trip_departed: 'This trip has already left',
@@ -9,7 +10,6 @@ defineErrorTexts({
     already_booked: 'You already have a booking on this trip',
     booking_closed: 'This booking was already declined or cancelled',
     not_completed: 'You can rate once the trip is over',
-    already_rated: 'You have already rated this trip',
     no_show_too_early: 'A no-show can be reported after the departure time',
     too_many_bookings: 'No more requests can be sent for now',
     too_many_alerts: 'You have too many alerts. Remove one first.',
@@ -19,6 +19,7 @@ defineErrorTexts({
     off_route: 'This trip does not pass near your pick-up and then your drop-off',
   },
   fr: {
+    idempotency_key_reused: 'Votre essai précédent a abouti, sans cette dernière modification',
     own_trip: 'Vous ne pouvez pas réserver votre propre trajet',
     trip_cancelled: 'Ce trajet a été annulé',
     trip_departed: 'Ce trajet est déjà parti',
@@ -26,7 +27,6 @@ defineErrorTexts({
     already_booked: 'Vous avez déjà une réservation sur ce trajet',
     booking_closed: 'Cette réservation a déjà été refusée ou annulée',
     not_completed: 'Vous pourrez noter une fois le trajet terminé',
-    already_rated: 'Vous avez déjà noté ce trajet',
     no_show_too_early: 'Une absence se signale après l’heure du départ',
     too_many_bookings: 'Aucune autre demande n’est possible pour le moment',
     too_many_alerts: 'Vous avez trop d’alertes. Retirez-en une.',

@@ -53,7 +53,7 @@ export function NoTrips({ search, otherDays = [], onChange }: NoTripsProps): Rea
     <Stack gap="lg" style={{ paddingTop: space.md }}>
       <Stack gap="xs" aria-live="polite">
         <Text variant="figure">{t('noTrips')}</Text>
-        <Text color="textMuted">{t('noTripsBody')}</Text>
+        <Text color="textMuted">{t('noTripsBody', { count: search.seats })}</Text>
       </Stack>
       <AlertSwitch search={search} />
       {otherDays.length > 0 && (

@@ -1,4 +1,3 @@
-// One download for all these screens: what two downloads share would be fetched at start-up.
 export { BookingsScreen } from './bookings-screen';
 export { RateScreen } from './rate-screen';
 export { ReportScreen } from './report-screen';

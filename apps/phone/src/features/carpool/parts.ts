@@ -3,7 +3,6 @@ export { Contact } from './contact';
 export { DayField } from './day-field';
 export { DayLine } from './day-line';
 export { HourGrid } from './hour-grid';
-export { CarpoolLive } from './live';
 export { Person } from './person';
 export { PlaceField } from './place-field';
 export { PlaceSheet } from './place-sheet';

@@ -15,15 +15,15 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useAttemptId } from '../../api/attempt-id';
 import { api } from '../../api/client';
-import { useIntentKey } from '../../api/intent-key';
 import { keptOffline } from '../../api/kept-offline';
 import { useLiveTopics } from '../../api/live';
 import { queryClient } from '../../api/query-client';
 import { useUser } from '../../api/session';
 import type { PagedQuery } from '../../ui/paged-list';
-import { byCursor, keys } from './cache';
-import { PAGE_SIZE, useTripChange } from './queries';
+import { byCursor, keys, refreshTrip } from './cache';
+import { keepUpcomingBookings, PAGE_SIZE, useTripChange } from './queries';
 import type { Search } from './search-params';
 
 export function useTripSearch({ from, to, ...rest }: Search): PagedQuery<TripResults> {
@@ -50,15 +50,15 @@ export function useBooking(id: string): UseQueryResult<Booking> {
 }
 
 export function useBook(tripId: string): UseMutationResult<Booking, Error, BookingInput> {
-  const keyFor = useIntentKey();
+  const headers = { 'idempotency-key': useAttemptId() };
   return useTripChange(tripId, async (body: BookingInput) => {
-    const headers = keyFor(body);
     const booking = await api.createBooking({ params: { id: tripId }, headers, body });
     // The connection may not last until the refetch.
     queryClient.setQueryData<Trip>(
       keys.trip(tripId),
       (trip) => trip && { ...trip, myBooking: booking },
     );
+    void refreshTrip(tripId).then(keepUpcomingBookings);
     return booking;
   });
 }

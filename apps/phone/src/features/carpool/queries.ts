@@ -4,6 +4,7 @@ import type { Booking, DriverTrip, Trip } from '@carpool/contract/carpool/schema
 import { ApiError } from '@carpool/contract/errors';
 import type { List } from '@carpool/contract/shapes';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -13,6 +14,7 @@ import {
 import { api } from '../../api/client';
 import { keptOffline } from '../../api/kept-offline';
 import { useLiveTopics } from '../../api/live';
+import { queryClient } from '../../api/query-client';
 import type { PagedQuery } from '../../ui/paged-list';
 import { byCursor, catchUp, keys, refreshTrip, type When } from './cache';
 
@@ -32,12 +34,12 @@ export function useTrip(id: string): UseQueryResult<Trip> {
   return query;
 }
 
-function useHistory<Item>(
+function history<Item>(
   name: string,
   list: (input: { query: HistoryQuery; signal: AbortSignal }) => Promise<List<Item>>,
   when: When,
-): PagedQuery<List<Item>> {
-  return useInfiniteQuery({
+) {
+  return infiniteQueryOptions({
     queryKey: keys.list(name, when),
     queryFn: ({ pageParam: cursor, signal }) =>
       list({ query: { when, cursor, limit: PAGE_SIZE }, signal }),
@@ -47,10 +49,21 @@ function useHistory<Item>(
 }
 
 export const useMyTrips = (when: When): PagedQuery<List<DriverTrip>> =>
-  useHistory('my-trips', api.listMyTrips, when);
+  useInfiniteQuery(history('my-trips', api.listMyTrips, when));
 
 export const useBookings = (when: When): PagedQuery<List<Booking>> =>
-  useHistory('bookings', api.listBookings, when);
+  useInfiniteQuery(history('bookings', api.listBookings, when));
+
+/** Fetches them ahead, since the driver's number may be wanted where there is no network. */
+export function keepUpcomingBookings(): void {
+  void queryClient.prefetchInfiniteQuery(history('bookings', api.listBookings, 'upcoming'));
+}
+
+/** Does so only for someone with a booking ahead, so that nobody else pays for it. */
+export function renewUpcomingBookings(): void {
+  const { queryKey } = history('bookings', api.listBookings, 'upcoming');
+  if (queryClient.getQueryData(queryKey)?.pages[0]?.items.length) keepUpcomingBookings();
+}
 
 /** A change to a trip or its bookings. It stays pending until the screen shows the result. */
 export function useTripChange<Input = void, Reply = unknown>(

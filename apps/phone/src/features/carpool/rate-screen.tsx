@@ -2,6 +2,7 @@ import { ratingInput, type RatingInput } from '@carpool/contract/carpool/inputs'
 import type { Booking } from '@carpool/contract/carpool/schemas';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { alreadyDone } from '../../api/already-done';
 import { api } from '../../api/client';
 import { useFormat } from '../../i18n/format';
 import { AwaitedScreen } from '../../ui/awaited-screen';
@@ -30,7 +31,7 @@ function RatingForm({ booking, given }: { booking: Booking; given: number }): Re
   });
   const stars = useController({ control, name: 'stars' });
   const rate = useTripChange(booking.tripId, (body: RatingInput) =>
-    api.rateBooking({ params: { id: booking.id }, body }),
+    api.rateBooking({ params: { id: booking.id }, body }).catch(alreadyDone('already_rated')),
   );
   return (
     <FormScreen

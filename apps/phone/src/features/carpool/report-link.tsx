@@ -3,7 +3,7 @@ import { canReportNoShow } from '@carpool/rules/carpool/booking';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { useNavigation } from '../../ui/navigation';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { useTripWords } from './shared-words';
 
 interface ReportLinkProps {
@@ -14,7 +14,7 @@ interface ReportLinkProps {
 export function ReportLink({ trip, booking }: ReportLinkProps): ReactNode {
   const t = useTripWords();
   const navigation = useNavigation();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const due = booking && canReportNoShow(booking.status, trip.departAt, nowMs);
   const subject = { tripId: trip.id, ...(booking && { bookingId: booking.id }) };
   return (

@@ -1,6 +1,6 @@
 import type { Trip } from '@carpool/contract/carpool/schemas';
 import { ApiError } from '@carpool/contract/errors';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { errorText } from '../../i18n/errors';
 import { useFormat } from '../../i18n/format';
 import { ErrorText } from '../../ui/field';
@@ -8,22 +8,23 @@ import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { PlaceField } from './place-field';
-import { estimatePickup, WORTH_TELLING_M, type Ride } from './ride';
+import { WORTH_TELLING_M, type Passing, type Ride } from './ride';
 import { timeAt, timedPointsOf } from './trip-points';
 import { useT } from './words';
 
 interface RideFieldsProps {
   trip: Trip;
   ride: Ride;
+  /** Of the pick-up. Undefined if the trip does not serve the ride. */
+  estimate: Passing | undefined;
   onChange: (changes: Partial<Ride>) => void;
 }
 
 /** Where the passenger asks to get on and off, anywhere along the way. */
-export function RideFields({ trip, ride, onChange }: RideFieldsProps): ReactNode {
+export function RideFields({ trip, ride, estimate, onChange }: RideFieldsProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const { pickup, dropoff } = ride;
-  const estimate = useMemo(() => estimatePickup(trip, pickup, dropoff), [trip, pickup, dropoff]);
   const points = timedPointsOf(trip);
   return (
     <Section title={t('yourRide')}>
@@ -45,9 +46,7 @@ export function RideFields({ trip, ride, onChange }: RideFieldsProps): ReactNode
       />
       {estimate ? (
         <Stack gap="none" aria-live="polite">
-          <Text variant="label">
-            {t('pickupAbout', { time: timeAt({ ...pickup, at: estimate.at }, trip, format) })}
-          </Text>
+          <Text variant="label">{t('pickupAbout', { time: timeAt(estimate, trip, format) })}</Text>
           {estimate.gapM >= WORTH_TELLING_M && (
             <Text variant="caption" color="textMuted">
               {t('detour', { distance: format.distance(estimate.gapM) })}

@@ -1,5 +1,5 @@
 import type { BookingInput } from '@carpool/contract/carpool/inputs';
-import type { Trip } from '@carpool/contract/carpool/schemas';
+import type { TimedPoint, Trip } from '@carpool/contract/carpool/schemas';
 import { courseOf } from '@carpool/rules/carpool/course';
 import { journeyBetween, matchCourse } from '@carpool/rules/carpool/match';
 import { itineraryOf, type LocatedPoint } from '@carpool/rules/carpool/planning';
@@ -11,6 +11,9 @@ import { toIso } from '@carpool/rules/time';
 /** A smaller gap is within the error of a town's own position. */
 export const WORTH_TELLING_M = 300;
 
+/** Two maps may put the centre of one town this far apart. */
+export const SAME_TOWN_M = 5000;
+
 /** What a passenger is about to ask for. */
 export interface Ride {
   pickup: LocatedPoint;
@@ -18,12 +21,26 @@ export interface Ride {
   seats: number;
 }
 
-/** When the trip would reach the pick-up and how close, or null if it does not serve the ride. */
-export function estimatePickup(
+/** What can be asked of this trip. A town that the trip itself names is no special request. */
+export function rideOn(trip: Trip, wanted: Partial<Ride>): Ride {
+  const { from, stops, to } = itineraryOf(trip);
+  const own = (point: LocatedPoint): LocatedPoint =>
+    [from, ...stops, to].find(
+      (each) => each.label === point.label && distanceM(each, point) < SAME_TOWN_M,
+    ) ?? point;
+  const seats = Math.max(1, Math.min(Math.trunc(wanted.seats || 1), trip.seatsLeft));
+  return { pickup: own(wanted.pickup ?? from), dropoff: own(wanted.dropoff ?? to), seats };
+}
+
+/** One end of a ride, with when the trip would come nearest to it and how near. */
+export type Passing = TimedPoint & { gapM: number };
+
+/** The pick-up and the drop-off, or null if the trip does not serve the ride. */
+export function estimateRide(
   trip: Trip,
   pickup: LocatedPoint,
   dropoff: LocatedPoint,
-): { at: string; gapM: number } | null {
+): [Passing, Passing] | null {
   const geometry = decodePolyline(trip.polyline);
   let vertex = 0;
   const points = pointsOf(itineraryOf(trip)).map((point, index) => {
@@ -38,7 +55,11 @@ export function estimatePickup(
   });
   const match = matchCourse(course, journeyBetween(pickup, dropoff));
   if (!match) return null;
-  return { at: toIso(Date.parse(trip.departAt) + match.pickupDelayMs), gapM: match.pickup.gapM };
+  const after = (delayMs: number): string => toIso(Date.parse(trip.departAt) + delayMs);
+  return [
+    { ...pickup, at: after(match.pickupDelayMs), gapM: match.pickup.gapM },
+    { ...dropoff, at: after(match.dropoffDelayMs), gapM: match.dropoff.gapM },
+  ];
 }
 
 /** A point is only a request to the driver where it differs from the trip's own end. */

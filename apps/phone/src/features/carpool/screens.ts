@@ -1,4 +1,5 @@
 import type { Screens } from '../../ui/navigation';
+import type * as Pages from './pages';
 import type { SearchParams } from './search-params';
 
 declare module '../../ui/navigation' {
@@ -14,13 +15,11 @@ declare module '../../ui/navigation' {
   }
 }
 
-const pages = () => import('./pages');
-
-export const carpoolScreens: Screens = {
+export const carpoolScreens = (pages: () => Promise<typeof Pages>): Screens => ({
   CarpoolSearch: { path: 'carpool', load: async () => (await pages()).SearchScreen },
   TripResults: { path: 'carpool/results', load: async () => (await pages()).ResultsScreen },
   TripDetail: { path: 'trips/:id', load: async () => (await pages()).TripScreen },
   MyBookings: { path: 'bookings', load: async () => (await pages()).BookingsScreen },
   RateTrip: { path: 'bookings/:bookingId/rating', load: async () => (await pages()).RateScreen },
   Report: { path: 'trips/:tripId/report', load: async () => (await pages()).ReportScreen },
-};
+});

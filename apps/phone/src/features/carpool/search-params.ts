@@ -1,5 +1,4 @@
-import { namedPoint, tripSearch } from '@carpool/contract/carpool/inputs';
-import { country } from '@carpool/contract/shapes';
+import { locatedPointInput, tripSearch } from '@carpool/contract/carpool/inputs';
 import type { LocatedPoint } from '@carpool/rules/carpool/planning';
 
 export interface TimeRange {
@@ -17,7 +16,6 @@ export interface Search extends TimeRange {
 /** A search as it stands in a link. */
 export type SearchParams = { [Name in keyof Search]: string };
 
-const locatedPoint = namedPoint.extend({ country });
 const filters = tripSearch.pick({ date: true, timeFrom: true, timeTo: true, seats: true });
 
 const writePoint = ({ lng, lat, country, label }: LocatedPoint): string =>
@@ -26,7 +24,7 @@ const writePoint = ({ lng, lat, country, label }: LocatedPoint): string =>
 export function readPoint(param = ''): LocatedPoint | undefined {
   const [lng, lat, country, ...label] = param.split(',');
   const point = { lng: Number(lng), lat: Number(lat), country, label: label.join(',') };
-  return locatedPoint.safeParse(point).data;
+  return locatedPointInput.safeParse(point).data;
 }
 
 export function toParams({ from, to, date, timeFrom, timeTo, seats }: Search): SearchParams {

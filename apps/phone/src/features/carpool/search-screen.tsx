@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Stepper } from '../../ui/stepper';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { PlaceField } from './place-field';
 import { rememberJourney, useRecent } from './recent';
 import { MyAlerts, RecentJourneys } from './saved-searches';
@@ -27,7 +27,7 @@ export function SearchScreen({ navigation }: ScreenProps<'CarpoolSearch'>): Reac
 
   const { from, to, seats = 1 } = draft;
   const country = from?.country ?? 'BJ';
-  const today = wallClock(useNow(), country).date;
+  const today = wallClock(useServerNow(), country).date;
   const date = draft.date && draft.date > today ? draft.date : today;
   const missing = tried ? t('missingPlace') : undefined;
   const same = from && to && isSamePlace(from, to);

@@ -8,7 +8,11 @@ import { Text } from '../../ui/text';
 import { makeStyles, shape, space } from '../../ui/theme';
 import { crossesBorder } from './trip-points';
 
-export type Moment = Pick<TimedPoint, 'label' | 'at' | 'country'> & { note?: string };
+export type Moment = Pick<TimedPoint, 'label' | 'at' | 'country'> & {
+  note?: string;
+  /** What the place is to one passenger, such as their pick-up. */
+  role?: string;
+};
 
 const TIME_WIDTH = 74;
 
@@ -51,6 +55,11 @@ export function Timeline({ trip, points }: { trip: TripSummary; points: Moment[]
             <Stack grow gap="none" style={!last && styles.spaced}>
               {stacked && time}
               <Text variant="title">{label}</Text>
+              {!!point.role && (
+                <Text variant="label" color="link">
+                  {point.role}
+                </Text>
+              )}
               {notes.some(Boolean) && (
                 <Text variant="caption" color="textMuted">
                   {notes.filter(Boolean).join(' · ')}

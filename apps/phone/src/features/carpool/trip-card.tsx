@@ -1,16 +1,15 @@
 import type { FoundTrip } from '@carpool/contract/carpool/schemas';
-import { NEAR_M } from '@carpool/rules/carpool/match';
 import type { NamedPoint } from '@carpool/rules/carpool/trip';
 import { wallClock } from '@carpool/rules/country';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { PressableBoard } from '../../ui/board';
-import { Rule } from '../../ui/stack';
+import { Rule, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Person } from './person';
 import { Price } from './price';
-import { WORTH_TELLING_M } from './ride';
+import { SAME_TOWN_M, WORTH_TELLING_M } from './ride';
 import type { Search } from './search-params';
 import { useTripWords } from './shared-words';
 import { Timeline, type Moment } from './timeline';
@@ -32,7 +31,7 @@ export function TripCard({ trip, search, onPress }: TripCardProps): ReactNode {
     const gap = meeting.label
       ? t('gap', { distance, place: wanted.label })
       : t('passesBy', { distance });
-    const elsewhere = meeting.label !== wanted.label || meeting.gapM >= NEAR_M.min;
+    const elsewhere = meeting.label !== wanted.label || meeting.gapM >= SAME_TOWN_M;
     const note = elsewhere && meeting.gapM >= WORTH_TELLING_M ? gap : undefined;
     return { ...meeting, label: meeting.label ?? wanted.label, note };
   }
@@ -48,12 +47,16 @@ export function TripCard({ trip, search, onPress }: TripCardProps): ReactNode {
         trip={trip}
         points={[momentOf(pickup, search.from), momentOf(dropoff, search.to)]}
       />
-      {partOfTheWay && (
-        <Text variant="caption" color="textMuted">
-          {t('via', { from: trip.fromLabel, to: trip.toLabel })}
-        </Text>
+      {(partOfTheWay || trip.sample) && (
+        <Stack row wrap gap="xs" justify="space-between">
+          {partOfTheWay && (
+            <Text variant="caption" color="textMuted" style={{ flexShrink: 1 }}>
+              {t('via', { from: trip.fromLabel, to: trip.toLabel })}
+            </Text>
+          )}
+          {trip.sample && <Badge tone="notice" label={shared('sample')} />}
+        </Stack>
       )}
-      {trip.sample && <Badge tone="notice" label={shared('sample')} />}
       <Rule />
       <Person
         name={trip.driver.firstName}

@@ -13,10 +13,18 @@ import { RouteMap } from './route-map';
 import { useTripWords } from './shared-words';
 import { Timeline } from './timeline';
 import { TripBadge } from './trip-badge';
-import { describeVehicle, endsOf, timedPointsOf } from './trip-points';
+import { describeVehicle, endsOf, timedPointsOf, withRide, type RidePoint } from './trip-points';
 
-/** A trip as its driver offers it. `children` go between its facts and its map. */
-export function TripOverview({ trip, children }: { trip: Trip; children?: ReactNode }): ReactNode {
+interface TripOverviewProps {
+  trip: Trip;
+  /** Where a passenger would get on and off, to show among the stops. */
+  ride?: RidePoint[];
+  /** Goes between the facts and the map. */
+  children?: ReactNode;
+}
+
+/** A trip as its driver offers it. */
+export function TripOverview({ trip, ride = [], children }: TripOverviewProps): ReactNode {
   const t = useTripWords();
   const { polyline, routeKind: kind, distanceKm, durationMin } = trip;
   const route = useMemo(
@@ -36,7 +44,7 @@ export function TripOverview({ trip, children }: { trip: Trip; children?: ReactN
     <>
       <Board>
         <DayLine start={endsOf(trip)[0]} badge={<TripBadge trip={trip} />} />
-        <Timeline trip={trip} points={points} />
+        <Timeline trip={trip} points={withRide(points, ride)} />
         {!!trip.meetingPoint && (
           <Fact icon="pin" label={t('meetingPoint')} text={trip.meetingPoint} />
         )}

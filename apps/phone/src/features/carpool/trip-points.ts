@@ -1,8 +1,11 @@
 import type { TimedPoint, TripBooking, TripSummary } from '@carpool/contract/carpool/schemas';
 import { itineraryOf } from '@carpool/rules/carpool/planning';
+import { isSamePlace } from '@carpool/rules/carpool/trip';
 import { wallClock } from '@carpool/rules/country';
 import { MINUTE_MS, toIso } from '@carpool/rules/time';
 import type { Format } from '../../i18n/format';
+
+export type RidePoint = TimedPoint & { role?: string };
 
 /** Where and when a ride starts and ends: the passenger's own points, or else the trip's. */
 export function endsOf(
@@ -20,6 +23,17 @@ export function endsOf(
 export function timedPointsOf(trip: TripSummary): TimedPoint[] {
   const [from, to] = endsOf(trip);
   return [from, ...trip.stops, to];
+}
+
+/** A trip's points and a passenger's own, in the order that they are reached. */
+export function withRide(points: TimedPoint[], ride: RidePoint[]): RidePoint[] {
+  const covered = (point: TimedPoint): boolean => ride.some((each) => isSamePlace(each, point));
+  const others = points.filter((point) => !covered(point));
+  // The destination stays last even when a drop-off near it has the same time.
+  const last = others.filter((point) => point === points.at(-1));
+  return [...others.slice(0, others.length - last.length), ...ride]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .concat(last);
 }
 
 export const crossesBorder = (trip: TripSummary): boolean =>

@@ -1,39 +1,33 @@
-import type { Trip } from '@carpool/contract/carpool/schemas';
+import { ApiError } from '@carpool/contract/errors';
 import { isActive } from '@carpool/rules/carpool/booking';
-import { itineraryOf } from '@carpool/rules/carpool/planning';
 import { closedProblem } from '@carpool/rules/carpool/trip';
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useUser } from '../../api/session';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import type { ScreenProps } from '../../ui/navigation';
 import { Screen } from '../../ui/screen';
-import { Loaded } from '../../ui/states';
-import { useNow } from '../../ui/use-now';
+import { Loaded, Notice } from '../../ui/states';
+import { useServerNow } from '../../ui/use-server-now';
 import { BookBar } from './book-bar';
 import { BookingCard } from './booking-card';
 import { useTrip } from './queries';
 import { ReportLink } from './report-link';
 import { Reviews } from './reviews';
-import type { Ride } from './ride';
-import { RideFields } from './ride-fields';
+import { rideOn, type Ride } from './ride';
 import { readPoint } from './search-params';
 import { ShareButton } from './share-button';
+import { TripOffer } from './trip-offer';
 import { TripOverview } from './trip-overview';
 import { useT } from './words';
 
-function rideOn(trip: Trip, wanted: Partial<Ride>): Ride {
-  const { from, to } = itineraryOf(trip);
-  const seats = Math.max(1, Math.min(Math.trunc(wanted.seats || 1), trip.seatsLeft));
-  return { pickup: wanted.pickup ?? from, dropoff: wanted.dropoff ?? to, seats };
-}
+const DEAD_LINK = ['not_found', 'invalid_input'];
 
 function TripDetail({ route: { params }, navigation }: ScreenProps<'TripDetail'>): ReactNode {
   const t = useT();
   const query = useTrip(params.id);
   const user = useUser();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const scroller = useRef<ScrollView>(null);
   const [wanted, setWanted] = useState<Partial<Ride>>(() => ({
     pickup: readPoint(params.from),
@@ -47,11 +41,23 @@ function TripDetail({ route: { params }, navigation }: ScreenProps<'TripDetail'>
   const booked = !!trip?.myBooking && isActive(trip.myBooking.status);
   const bookable = trip?.status === 'open' && !closedProblem(trip, nowMs) && !mine && !booked;
 
+  // A link that was cut short is refused as invalid. Trying again would not help.
+  if (!trip && query.error instanceof ApiError && DEAD_LINK.includes(query.error.code)) {
+    const action = { label: t('findTrip'), onPress: () => navigation.popTo('CarpoolSearch') };
+    return (
+      <Screen title={t('trip')}>
+        <Notice icon="search" title={t('noSuchTrip')} body={t('noSuchTripBody')} action={action} />
+      </Screen>
+    );
+  }
+
   function footer(): ReactNode {
     if (!trip || booked) return null;
     if (bookable) {
       return (
         <BookBar
+          // Asking again after a refusal is a new attempt.
+          key={trip.myBooking?.id}
           trip={trip}
           ride={rideOn(trip, wanted)}
           onChange={change}
@@ -81,14 +87,11 @@ function TripDetail({ route: { params }, navigation }: ScreenProps<'TripDetail'>
         {(trip) => (
           <>
             {trip.myBooking && <BookingCard booking={trip.myBooking} trip={trip} />}
-            <TripOverview trip={trip}>
-              {bookable && (
-                <>
-                  <Banner tone="info" icon="cash" text={t('cash')} />
-                  <RideFields trip={trip} ride={rideOn(trip, wanted)} onChange={change} />
-                </>
-              )}
-            </TripOverview>
+            {bookable ? (
+              <TripOffer trip={trip} ride={rideOn(trip, wanted)} onChange={change} />
+            ) : (
+              <TripOverview trip={trip} />
+            )}
             {trip.driver.ratingCount > 0 && <Reviews tripId={trip.id} />}
             {!mine && !trip.myBooking && <ReportLink trip={trip} />}
           </>

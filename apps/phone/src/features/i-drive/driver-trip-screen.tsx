@@ -15,7 +15,7 @@ import { Section } from '../../ui/section';
 import { Rule } from '../../ui/stack';
 import { Loaded } from '../../ui/states';
 import { toast } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { ShareButton, TripOverview } from '../carpool/parts';
 import { useTrip, useTripChange } from '../carpool/queries';
 import { useDriverTripWords } from './driver-trip-words';
@@ -45,7 +45,7 @@ function MyTrip({ trip }: { trip: Trip }): ReactNode {
   const t = useDriverTripWords();
   const navigation = useNavigation();
   const { id } = trip;
-  const open = !closedProblem(trip, useNow());
+  const open = !closedProblem(trip, useServerNow());
   const cancel = useTripChange(id, () => api.cancelTrip({ params: { id } }));
 
   async function askToCancel(): Promise<void> {
@@ -70,11 +70,11 @@ function MyTrip({ trip }: { trip: Trip }): ReactNode {
 
   return (
     <>
+      <Requests trip={trip} group="requests" />
       <TripOverview trip={trip}>
         {open && trip.requests.length === 0 && (
           <Banner tone="info" icon="share" text={t('noRequests')} />
         )}
-        <Requests trip={trip} group="requests" />
         <Requests trip={trip} group="passengers" />
         <Board flush>
           {open && action('edit', 'edit')}

@@ -5,7 +5,8 @@ import { act, cleanup, fireEvent, screen, userEvent, waitFor } from '@testing-li
 import { File, Paths } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
-import { aUser, renderApp, requests, serve, toasts } from '../../../test/render';
+import { expectToast, lostReply, press, sent } from '../../../test/actions';
+import { aUser, renderApp, serve } from '../../../test/render';
 import { aBooking, anId, aTrip } from '../../../test/trips';
 import { withStop } from './trip-draft';
 
@@ -34,11 +35,6 @@ const ready = {
   listVehicles: () => ({ items: [vehicle] }),
   listMyTrips: () => ({ items: [] }),
 };
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const sent = (name: string) =>
-  requests.filter((each) => each.name === name).map((each) => each.input);
 
 describe('documents', () => {
   class FakeXhr {
@@ -80,7 +76,7 @@ describe('documents', () => {
     await press('Send · 180 kB');
     expect(Image.compress).toHaveBeenCalledWith(
       picked.uri,
-      expect.objectContaining({ maxWidth: 1600, maxHeight: 1600 }),
+      expect.objectContaining({ compressionMethod: 'auto', maxWidth: 1600, maxHeight: 1600 }),
     );
     await act(async () => FakeXhr.last.upload.onprogress!({ loaded: 40, total: 100 }));
     await screen.findByText('Sending 40%');
@@ -150,8 +146,23 @@ it('says why a vehicle cannot be deleted, and edits it', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Colour'), 'Red');
   await press('Save');
-  await screen.findByRole('tab', { name: 'Vehicles' });
+  await expectToast('Vehicle saved');
   expect(sent('updateVehicle')).toMatchObject([{ body: { colour: 'Red' } }]);
+});
+
+it('adds one vehicle when the first reply is lost, even with a field corrected', async () => {
+  await renderApp('VehicleForm', { user, server: { ...ready, createVehicle: lostReply } });
+  for (const label of ['Make', 'Model', 'Colour', 'Plate'])
+    fireEvent.changeText(await screen.findByLabelText(label), 'A');
+  await press('Save');
+  await screen.findByText('No connection, try again');
+  serve({ createVehicle: () => vehicle });
+  fireEvent.changeText(screen.getByLabelText('Colour'), 'Red');
+  await press('Save');
+  await expectToast('Vehicle saved');
+  const [first, retry] = sent('createVehicle').map(({ body }) => body as object);
+  expect(first).toHaveProperty('id');
+  expect(retry).toEqual({ ...first, colour: 'Red' });
 });
 
 describe('trips', () => {
@@ -171,7 +182,7 @@ describe('trips', () => {
     await press('Repeat on these days', 'switch');
     await press('Publish 2 trips');
 
-    await waitFor(() => expect(toasts()).toContain('2 trips published'));
+    await expectToast('2 trips published');
     const firstMs = Date.parse(trip.departAt.replace('T06', 'T18'));
     const departAts = [firstMs, firstMs + 7 * DAY_MS].map((ms) => new Date(ms).toISOString());
     expect(sent('createTripSeries')).toMatchObject([
@@ -192,7 +203,7 @@ describe('trips', () => {
     await screen.findByText(/The pending request will be cancelled/);
     expect(sent('updateTrip')).toEqual([]);
     await press('Edit trip');
-    await waitFor(() => expect(toasts()).toContain('Trip saved'));
+    await expectToast('Trip saved');
     expect(sent('updateTrip')).toMatchObject([
       { body: { priceXof: 3500, departAt: trip.departAt } },
     ]);
@@ -210,7 +221,7 @@ describe('trips', () => {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
     await press('Save');
-    await waitFor(() => expect(toasts()).toContain('Trip saved'));
+    await expectToast('Trip saved');
     expect(sent('updateTrip')).toMatchObject([
       { body: { seatsTotal: 2, departAt: booked.departAt } },
     ]);

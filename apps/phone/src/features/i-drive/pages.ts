@@ -1,4 +1,3 @@
-// One download for all these screens: what two downloads share would be fetched at start-up.
 export { DriverTripScreen } from './driver-trip-screen';
 export { IDriveScreen } from './i-drive-screen';
 export { TripFormScreen } from './trip-form-screen';

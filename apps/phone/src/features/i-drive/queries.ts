@@ -61,6 +61,8 @@ export function useSendDocument(
   return { ...mutation, progress };
 }
 
+const refreshVehicles = (): Promise<void> => queryClient.invalidateQueries({ queryKey: VEHICLES });
+
 export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useQuery({
     queryKey: VEHICLES,
@@ -74,6 +76,8 @@ export function useVehicleChange<Input, Reply>(
 ): UseMutationResult<Reply, Error, Input> {
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: VEHICLES }),
+    onSuccess: refreshVehicles,
+    // No event tells of a change whose reply was lost.
+    onError: () => void refreshVehicles(),
   });
 }

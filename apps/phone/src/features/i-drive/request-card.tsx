@@ -10,7 +10,7 @@ import { confirm } from '../../ui/confirm';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import {
   BookingBadge,
   Contact,
@@ -35,7 +35,7 @@ function Answer({ trip, request }: RequestProps): ReactNode {
   );
   const send = (call: 'acceptBooking' | 'declineBooking'): void =>
     answer.mutate(call, { onError: toast.error });
-  if (actionProblem('decline', request, trip, useNow())) return null;
+  if (actionProblem('decline', request, trip, useServerNow())) return null;
 
   async function decline(confirmLabel: string): Promise<void> {
     const question = { title: t('declineTitle'), body: t('declineBody'), cancelLabel: t('keep') };
@@ -81,7 +81,11 @@ function Answer({ trip, request }: RequestProps): ReactNode {
 }
 
 /** A booking as the driver sees it: who, how many seats, where to stop for them, and what to do. */
-export function RequestCard({ trip, request }: RequestProps): ReactNode {
+export function RequestCard({
+  trip,
+  request,
+  brief,
+}: RequestProps & { brief?: boolean }): ReactNode {
   const t = useDriverTripWords();
   const shared = useTripWords();
   const format = useFormat();
@@ -99,16 +103,15 @@ export function RequestCard({ trip, request }: RequestProps): ReactNode {
         <Timeline
           trip={trip}
           points={[
-            { ...from, note: pickup ? t('askedPickup') : undefined },
-            { ...to, note: dropoff ? t('askedDropoff') : undefined },
+            { ...from, role: pickup ? t('askedPickup') : undefined },
+            { ...to, role: dropoff ? t('askedDropoff') : undefined },
           ]}
         />
       )}
       {reason && <Text variant="caption">{t(reason)}</Text>}
       <Contact trip={trip} booking={request} />
-      {status === 'pending' ? (
-        <Answer trip={trip} request={request} />
-      ) : (
+      {status === 'pending' && <Answer trip={trip} request={request} />}
+      {status !== 'pending' && !brief && (
         <Stack row wrap gap="none" justify="space-between">
           <Answer trip={trip} request={request} />
           {request.passengerId && <ReportLink trip={trip} booking={request} />}

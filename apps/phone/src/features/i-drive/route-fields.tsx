@@ -1,16 +1,14 @@
 import type { LocatedPoint } from '@carpool/rules/carpool/planning';
 import { MAX_STOPS } from '@carpool/rules/carpool/trip';
-import type { Route } from '@carpool/rules/route';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { Board } from '../../ui/board';
 import { Button, IconButton } from '../../ui/button';
-import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { PlaceField, PlaceSheet, RouteMap, useTripWords } from '../carpool/parts';
+import { PlaceField, PlaceSheet, useTripWords } from '../carpool/parts';
 import { useDriverTripWords } from './driver-trip-words';
 import { withStop, type DraftForm } from './trip-draft';
 
@@ -56,11 +54,10 @@ function Stops({ stops, locked, onChange }: StopsProps): ReactNode {
 
 interface RouteFieldsProps {
   form: DraftForm;
-  route: Route | null;
   locked: boolean;
 }
 
-export function RouteFields({ form, route, locked }: RouteFieldsProps): ReactNode {
+export function RouteFields({ form, locked }: RouteFieldsProps): ReactNode {
   const t = useDriverTripWords();
   const shared = useTripWords();
   const { control } = form;
@@ -99,11 +96,6 @@ export function RouteFields({ form, route, locked }: RouteFieldsProps): ReactNod
               label={t('addStop')}
               onPress={() => setAdding(true)}
             />
-          )}
-          {route ? (
-            <RouteMap route={route} points={[from, ...stops, to]} />
-          ) : (
-            <Skeleton height={240} />
           )}
           {adding && (
             <PlaceSheet

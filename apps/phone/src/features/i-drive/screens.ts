@@ -1,4 +1,5 @@
 import type { Screens } from '../../ui/navigation';
+import type * as Pages from './pages';
 
 export type Tab = 'documents' | 'vehicles' | 'trips';
 
@@ -12,11 +13,9 @@ declare module '../../ui/navigation' {
   }
 }
 
-const pages = () => import('./pages');
-
-export const iDriveScreens: Screens = {
+export const iDriveScreens = (pages: () => Promise<typeof Pages>): Screens => ({
   IDrive: { path: 'i-drive', load: async () => (await pages()).IDriveScreen },
   VehicleForm: { path: 'i-drive/vehicle', load: async () => (await pages()).VehicleScreen },
   TripForm: { path: 'i-drive/publish', load: async () => (await pages()).TripFormScreen },
   DriverTrip: { path: 'i-drive/trips/:id', load: async () => (await pages()).DriverTripScreen },
-};
+});

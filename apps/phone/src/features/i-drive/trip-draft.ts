@@ -1,7 +1,6 @@
-import { namedPoint, tripInput, type TripInput } from '@carpool/contract/carpool/inputs';
+import { locatedPointInput, tripInput, type TripInput } from '@carpool/contract/carpool/inputs';
 import type { Trip } from '@carpool/contract/carpool/schemas';
 import type { Vehicle } from '@carpool/contract/drivers/schemas';
-import { country } from '@carpool/contract/shapes';
 import {
   itineraryOf,
   repeatedDepartures,
@@ -16,13 +15,11 @@ import { DAY_MS, MINUTE_MS, toIso } from '@carpool/rules/time';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-const locatedPoint = namedPoint.extend({ country });
-
 /** A trip as its form holds it: the departure is a day and a time on the origin's clocks. */
 export const tripDraft = tripInput.omit({ departAt: true }).extend({
-  from: locatedPoint,
-  to: locatedPoint,
-  stops: z.array(locatedPoint),
+  from: locatedPointInput,
+  to: locatedPointInput,
+  stops: z.array(locatedPointInput),
   date: z.iso.date(),
   time: z.iso.time({ precision: -1 }),
   /** Null unless it repeats. Sunday is 0. */

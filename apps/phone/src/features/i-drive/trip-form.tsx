@@ -5,8 +5,8 @@ import { seatsTaken, termsChange } from '@carpool/rules/carpool/trip';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useAttemptId } from '../../api/attempt-id';
 import { api } from '../../api/client';
-import { useIntentKey } from '../../api/intent-key';
 import { useRoute } from '../../api/route-provider';
 import { useCommon } from '../../i18n/words';
 import { Banner } from '../../ui/banner';
@@ -14,7 +14,10 @@ import { confirm } from '../../ui/confirm';
 import { FormField, useSchemaForm } from '../../ui/form';
 import { FormScreen } from '../../ui/form-screen';
 import { useNavigation } from '../../ui/navigation';
+import { Skeleton } from '../../ui/skeleton';
 import { toast } from '../../ui/toast';
+import { useServerNow } from '../../ui/use-server-now';
+import { RouteMap } from '../carpool/parts';
 import { refreshTrip } from '../carpool/queries';
 import { offerPush } from '../notifications/queries';
 import { DepartureFields } from './departure-fields';
@@ -33,12 +36,11 @@ import {
 function useSaveTrips(
   edited: Trip | undefined,
 ): UseMutationResult<TripSummary[], Error, TripDraft> {
-  const keyFor = useIntentKey();
+  const headers = { 'idempotency-key': useAttemptId() };
   return useMutation({
     async mutationFn(draft: TripDraft) {
       const body = toTripInput(draft, edited);
       if (edited) return [await api.updateTrip({ params: { id: edited.id }, body })];
-      const headers = keyFor(draft);
       if (!draft.repeat) return [await api.createTrip({ headers, body })];
       const series = { ...body, departAts: departuresOf(draft) };
       return (await api.createTripSeries({ headers, body: series })).items;
@@ -57,12 +59,14 @@ export function TripForm({
   const t = useDriverTripWords();
   const common = useCommon();
   const navigation = useNavigation();
-  const [defaults] = useState(() => startingDraft(vehicles, Date.now(), source));
+  const nowMs = useServerNow();
+  const [defaults] = useState(() => startingDraft(vehicles, nowMs, source));
   const form = useSchemaForm(tripDraft, defaults);
   const { control, formState } = form;
   const draft = useWatch({ control }) as Partial<TripDraft>;
   const { from, to, stops = [] } = draft;
-  const { route } = useRoute(from && to ? [from, ...stops, to] : null);
+  const points = from && to ? [from, ...stops, to] : null;
+  const { route } = useRoute(points);
 
   const edited = source?.purpose === 'edit' ? source.trip : undefined;
   const taken = edited ? seatsTaken(edited) : 0;
@@ -101,8 +105,9 @@ export function TripForm({
       onSaved={leave}
     >
       {taken > 0 && <Banner icon="lock" text={t('locked')} />}
-      <RouteFields form={form} route={route} locked={taken > 0} />
+      <RouteFields form={form} locked={taken > 0} />
       <DepartureFields form={form} locked={taken > 0} canRepeat={!edited} />
+      {points && (route ? <RouteMap route={route} points={points} /> : <Skeleton height={240} />)}
       <OfferFields form={form} vehicles={vehicles} distanceM={route?.distanceM} taken={taken} />
       <FormField
         multiline

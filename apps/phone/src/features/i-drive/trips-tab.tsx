@@ -1,4 +1,5 @@
 import type { DriverTrip } from '@carpool/contract/carpool/schemas';
+import { ACTIVE_STATUSES } from '@carpool/rules/carpool/booking';
 import { seatsTaken } from '@carpool/rules/carpool/trip';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
@@ -17,13 +18,15 @@ import { FirstSteps, useMissing } from './first-steps';
 import { RequestCard } from './request-card';
 import { useT } from './words';
 
-/** A trip, and under it the requests that wait for an answer. */
+/** A trip, and under it the requests to answer, then the passengers to call. */
 function MyTrip({ trip }: { trip: DriverTrip }): ReactNode {
   const t = useDriverTripWords();
   const format = useFormat();
   const navigation = useNavigation();
   const ends = endsOf(trip);
-  const waiting = trip.requests.filter(({ status }) => status === 'pending');
+  const active = ACTIVE_STATUSES.flatMap((wanted) =>
+    trip.requests.filter(({ status }) => status === wanted),
+  );
   return (
     <Stack>
       <PressableBoard
@@ -40,9 +43,9 @@ function MyTrip({ trip }: { trip: DriverTrip }): ReactNode {
           <Text variant="label">{format.money(trip.priceXof)}</Text>
         </Stack>
       </PressableBoard>
-      {waiting.map((request) => (
+      {active.map((request) => (
         <Stack key={request.id} style={{ marginLeft: space.lg }}>
-          <RequestCard trip={trip} request={request} />
+          <RequestCard brief trip={trip} request={request} />
         </Stack>
       ))}
     </Stack>

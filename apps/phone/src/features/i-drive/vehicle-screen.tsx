@@ -6,6 +6,8 @@ import {
 } from '@carpool/contract/drivers/schemas';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { alreadyDone } from '../../api/already-done';
+import { useAttemptId } from '../../api/attempt-id';
 import { api } from '../../api/client';
 import { useCommon } from '../../i18n/words';
 import { AwaitedScreen } from '../../ui/awaited-screen';
@@ -33,11 +35,12 @@ function VehicleForm(props: { vehicle: Vehicle | undefined }): ReactNode {
     vehicle ?? BLANK,
   );
   const seats = useController({ control, name: 'seats' }).field;
+  const newId = useAttemptId();
+  const params = { id: vehicle?.id ?? newId };
   const change = useVehicleChange(async (body: VehicleInput | null) => {
-    if (vehicle) {
-      const params = { id: vehicle.id };
-      await (body ? api.updateVehicle({ params, body }) : api.deleteVehicle({ params }));
-    } else if (body) await api.createVehicle({ body });
+    if (!body) await api.deleteVehicle({ params }).catch(alreadyDone('not_found'));
+    else if (vehicle) await api.updateVehicle({ params, body });
+    else await api.createVehicle({ body: { ...body, ...params } });
     return body ? 'vehicleSaved' : 'vehicleDeleted';
   });
 

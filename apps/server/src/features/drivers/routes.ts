@@ -22,7 +22,8 @@ export function driversFeature(
     handlers: {
       listVehicles: async ({ caller }) => ({ items: await listVehicles(store.db, caller.id) }),
 
-      createVehicle: ({ caller, body }) => store.transact((tx) => addVehicle(tx, caller.id, body)),
+      createVehicle: ({ caller, body }) =>
+        store.transact((tx) => addVehicle(tx, trips, caller.id, body)),
 
       updateVehicle: ({ caller, params: { id }, body }) =>
         store.transact((tx) => updateVehicle(tx, trips, { ownerId: caller.id, id }, body)),

@@ -41,7 +41,7 @@ export async function equipSampleDriver(
 ): Promise<void> {
   const { store } = platform;
   if ((await listVehicles(store.db, ownerId)).length === 0) {
-    await store.transact((tx) => addVehicle(tx, ownerId, SAMPLE_VEHICLE));
+    await store.transact((tx) => addVehicle(tx, trips, ownerId, SAMPLE_VEHICLE));
   }
   const kinds = (await listDocuments(store.db, ownerId)).map((document) => document.kind);
   if (!kinds.includes('licence')) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_VEHICLES } from '@carpool/contract/drivers/schemas';
 import { describe, expect, it } from 'vitest';
 import { refusal } from '../../../test/clients';
@@ -45,6 +46,18 @@ describe('vehicles', () => {
     expect(await refusal(api.updateVehicle({ params, body: { seats: 2 } }))).toBe('not_found');
     expect(await refusal(api.deleteVehicle({ params }))).toBe('not_found');
     expect((await owner.api.listVehicles()).items).toEqual([vehicle]);
+  });
+
+  it('are added once under the caller’s own id, which nobody else can take over', async () => {
+    const [owner, other] = [await server.user(), await server.user()];
+    const body = { ...VEHICLE, id: randomUUID() };
+    await Promise.all([owner.api.createVehicle({ body }), owner.api.createVehicle({ body })]);
+    await owner.api.createVehicle({ body: { ...body, colour: 'Bleu' } });
+
+    expect(await refusal(other.api.createVehicle({ body }))).toBe('forbidden');
+    expect((await owner.api.listVehicles()).items).toEqual([
+      { ...body, colour: 'Bleu', ownerId: owner.id },
+    ]);
   });
 
   it('stop at the limit, even when added all at once', async () => {

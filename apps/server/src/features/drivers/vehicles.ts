@@ -34,15 +34,23 @@ export async function ownVehicle(tx: Tx, ownerId: string, id: string): Promise<V
     .executeTakeFirstOrThrow(() => new ApiError('not_found', { message: 'No such vehicle' }));
 }
 
-export async function addVehicle(tx: Tx, ownerId: string, input: VehicleInput): Promise<Vehicle> {
+export async function addVehicle(
+  tx: Tx,
+  trips: TripHooks,
+  ownerId: string,
+  { id, ...input }: VehicleInput & { id?: string },
+): Promise<Vehicle> {
   await lockDriver(tx, ownerId);
   const owned = await listVehicles(tx.db, ownerId);
+  const retried = owned.find((vehicle) => vehicle.id === id?.toLowerCase());
+  if (retried) return updateVehicle(tx, trips, retried, input);
   if (owned.length >= MAX_VEHICLES) throw new ApiError('too_many_vehicles');
   return tx.db
     .insertInto('vehicles')
-    .values({ ...input, ownerId, createdAt: toIso(tx.nowMs) })
+    .values({ ...input, id, ownerId, createdAt: toIso(tx.nowMs) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .returning(COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('forbidden'));
 }
 
 export async function updateVehicle(
