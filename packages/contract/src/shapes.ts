@@ -36,11 +36,11 @@ export const phone = z
   .pipe(z.string({ error: 'Expected +229 01 and 8 digits (Benin), or +228 and 8 digits (Togo)' }));
 
 const toNumber = (value: string | number): number =>
-  typeof value === 'string' && value.trim() === '' ? NaN : Number(value);
+  typeof value === 'string' ? Number(value.trim() || NaN) : value;
 
 /** A number in a query string. Unlike plain coercion, an empty value is an error and not zero. */
 export const queryNumber = (schema: z.ZodNumber): z.ZodType<number, string | number> =>
-  z.union([z.string(), z.number()]).transform(toNumber).pipe(schema);
+  z.preprocess(toNumber, schema);
 
 export const queryBoolean: z.ZodType<boolean, string | boolean> = z.union([
   z.stringbool(),

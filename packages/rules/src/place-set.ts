@@ -2,7 +2,7 @@ import { distanceM, type Point } from './geo';
 import { NameIndex, STANDING, type Named, type NameHit } from './name-index';
 import { describePlace, newer, type Place } from './place';
 import { matchesFilter, type PlaceFilter } from './place-filter';
-import { PointIndex, type Bounds } from './point-index';
+import { PointIndex, type Bounds, type Neighbour } from './point-index';
 
 export interface NearbyPlace {
   place: Place;
@@ -10,8 +10,10 @@ export interface NearbyPlace {
 }
 
 /** Indexes point at slots, so a place can be replaced without touching them. */
-interface Slot {
+export interface Slot {
   place: Place;
+  /** The server's serialised form of `place`, cleared when that changes. */
+  encoded?: Uint8Array;
 }
 
 /** The places that a filter finds. Only `inStock` depends on statuses. */
@@ -41,8 +43,8 @@ const toNamed = ({ place }: Slot): Named => ({
   lng: place.lng,
 });
 
-const byDistance = (slots: Iterable<Slot>, from: Point): NearbyPlace[] =>
-  Array.from(slots, ({ place }) => ({ place, distanceM: distanceM(from, place) })).sort(
+const byDistance = (slots: Iterable<Slot>, from: Point): Neighbour<Slot>[] =>
+  Array.from(slots, (item) => ({ item, distanceM: distanceM(from, item.place) })).sort(
     (a, b) => a.distanceM - b.distanceM,
   );
 
@@ -73,13 +75,14 @@ export class PlaceSet {
     if (place.revision <= (this.removedAt.get(place.id) ?? -1)) return false;
     const slot = this.slots.get(place.id);
     if (!slot) {
-      this.slots.set(place.id, { place });
+      this.slots.set(place.id, { place, encoded: undefined });
       this.dropIndexes();
       return true;
     }
     const held = slot.place;
     if (newer(held, place) === held) return false;
     slot.place = place;
+    slot.encoded = undefined;
     if (!sameSpot(held, place)) this.dropIndexes();
     if (!sameOffer(held, place)) this.views.clear();
     if (!sameWords(held, place)) this.names = null;
@@ -106,14 +109,23 @@ export class PlaceSet {
   }
 
   nearest(from: Point, filter: PlaceFilter, limit: number): NearbyPlace[] {
+    return this.nearestSlots(from, filter, limit).map(({ item, distanceM }) => ({
+      place: item.place,
+      distanceM,
+    }));
+  }
+
+  nearestSlots(from: Point, filter: PlaceFilter, limit: number): Neighbour<Slot>[] {
     const { index, inStock, size } = this.viewOf(filter);
     // When few have stock, the tree would be walked almost whole to find them.
     if (filter.available && inStock.size ** 2 < size * limit) {
       return byDistance(inStock, from).slice(0, limit);
     }
-    return index
-      .nearestWithDistances(from, limit, filter.available ? (slot) => inStock.has(slot) : undefined)
-      .map(({ item, distanceM }) => ({ place: item.place, distanceM }));
+    return index.nearestWithDistances(
+      from,
+      limit,
+      filter.available ? (slot) => inStock.has(slot) : undefined,
+    );
   }
 
   within(bounds: Bounds, filter: PlaceFilter = {}): Place[] {

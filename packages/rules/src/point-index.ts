@@ -9,6 +9,11 @@ export interface Bounds {
   north: number;
 }
 
+export interface Neighbour<T> {
+  item: T;
+  distanceM: number;
+}
+
 /** Small leaves suit short answers: fewer points have their distance worked out for nothing. */
 const LEAF_SIZE = 12;
 
@@ -38,11 +43,7 @@ export class PointIndex<T> {
     return this.nearestWithDistances(from, limit, accepts).map(({ item }) => item);
   }
 
-  nearestWithDistances(
-    from: Point,
-    limit: number,
-    accepts?: (item: T) => boolean,
-  ): { item: T; distanceM: number }[] {
+  nearestWithDistances(from: Point, limit: number, accepts?: (item: T) => boolean): Neighbour<T>[] {
     const { items, positions } = this;
     const predicate = accepts && ((id: number) => accepts(items[id] as T));
     return around(this.tree, from.lng, from.lat, limit, undefined, predicate).map((id) => {

@@ -47,7 +47,7 @@ export function placesFeature(platform: Platform): Feature<typeof placesEndpoint
       store.transact((tx) => addSampleStations(tx, accounts.manager, gazetteer())),
     handlers: {
       nearbyPlaces: ({ query }) =>
-        new RawReply(nearbyReply(places().nearest(query, query, query.limit))),
+        new RawReply(nearbyReply(places().nearestSlots(query, query, query.limit))),
       getPlace: ({ params }) => places().get(params.id) ?? keptInsteadOf(params.id),
       placePhoto: ({ params, query }) => readPhoto(platform, params.id, query.size),
       searchPlaces: ({ query: { q, lat, lng, ...options } }) => {
