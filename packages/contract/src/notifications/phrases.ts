@@ -1,15 +1,11 @@
 import type { Country } from '@carpool/rules/country';
 import type { Language } from '@carpool/rules/language';
-import type { ServiceType } from '@carpool/rules/place';
-import type { DocumentKind } from '../drivers/schemas';
 import type { Notice } from './schemas';
 
 interface Phrases {
   /** A title, and what follows the notice's own details. */
   kinds: Record<Notice['kind'], [title: string, advice?: string]>;
   unknownKind: string;
-  documents: Record<DocumentKind, string>;
-  services: Record<ServiceType, string>;
   zones: Record<Country, string>;
   /** Hermes has no dependable names of its own. Sunday and January come first. */
   weekdays: string[];
@@ -43,19 +39,6 @@ const fr: Phrases = {
     manager_linked: ['Vous gérez cette station', 'L’espace station vous est ouvert.'],
   },
   unknownKind: 'Mettez l’application à jour pour lire ce message',
-  documents: {
-    licence: 'Permis de conduire',
-    id_card: 'Pièce d’identité',
-    registration: 'Carte grise',
-  },
-  services: {
-    petrol: 'Essence',
-    diesel: 'Gasoil',
-    gas_cylinder: 'Bouteille de gaz',
-    wash: 'Lavage',
-    air: 'Gonflage',
-    other: 'Autre service',
-  },
   zones: { BJ: 'heure du Bénin', TG: 'heure du Togo' },
   weekdays: 'dim. lun. mar. mer. jeu. ven. sam.'.split(' '),
   months: 'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.'.split(' '),
@@ -88,19 +71,6 @@ const en: Phrases = {
     manager_linked: ['You manage this station', 'The Station area is open to you.'],
   },
   unknownKind: 'Update the app to read this message',
-  documents: {
-    licence: 'Driving licence',
-    id_card: 'ID card',
-    registration: 'Vehicle registration',
-  },
-  services: {
-    petrol: 'Petrol',
-    diesel: 'Diesel',
-    gas_cylinder: 'Gas cylinder',
-    wash: 'Wash',
-    air: 'Air',
-    other: 'Other service',
-  },
   zones: { BJ: 'Benin time', TG: 'Togo time' },
   weekdays: 'Sun Mon Tue Wed Thu Fri Sat'.split(' '),
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),

@@ -1,5 +1,6 @@
 import { wallClock } from '@carpool/rules/country';
 import type { Language } from '@carpool/rules/language';
+import { TERMS } from '../terms';
 import { PHRASES } from './phrases';
 import type { Notice, TripNotice } from './schemas';
 
@@ -12,7 +13,8 @@ function momentOf({ at, country, crossesBorder }: TripNotice, language: Language
 }
 
 function subjectOf(notice: Notice, language: Language): string {
-  const { documents, services, seats } = PHRASES[language];
+  const { documents, services } = TERMS[language];
+  const { seats } = PHRASES[language];
   if ('documentKind' in notice) return documents[notice.documentKind];
   if ('service' in notice) return `${services[notice.service]} · ${notice.placeName}`;
   if ('placeName' in notice) return notice.placeName;

@@ -1,10 +1,10 @@
+import { formatDay, parseDay } from '@carpool/contract/places/hours-text';
 import { WEEKDAYS, type Weekday } from '@carpool/rules/hours';
 import { Button, Input, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../../ui/choice';
 import { Caption } from '../../ui/links';
-import { formatDay, parseDay } from './hours-text';
 import { eachDay, SCHEDULES, type PlaceFormState } from './place-values';
 
 export function HoursFields({ form }: { form: PlaceFormState }): ReactNode {

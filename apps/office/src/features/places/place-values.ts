@@ -1,4 +1,5 @@
 import type { PlaceInput } from '@carpool/contract/places/admin-schemas';
+import { formatDay, parseDay } from '@carpool/contract/places/hours-text';
 import { toLngLat, toPoint } from '@carpool/rules/geo';
 import { weekOf, WEEKDAYS, type Hours, type Weekday } from '@carpool/rules/hours';
 import { formatPhone } from '@carpool/rules/phone';
@@ -7,7 +8,6 @@ import type { FormErrors, UseFormReturnType } from '@mantine/form';
 import { t } from 'i18next';
 import { NO_PHONE, phoneOf, phoneProblem, type TypedPhone } from '../../ui/phone-field';
 import { formatPosition, parsePosition } from '../../ui/position-text';
-import { formatDay, parseDay } from './hours-text';
 
 export const SCHEDULES = ['unknown', 'always', 'weekly'] as const;
 const ALL_DAY = '00:00-24:00';

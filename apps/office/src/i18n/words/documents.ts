@@ -1,3 +1,4 @@
+import { TERMS } from '@carpool/contract/terms';
 import { catalogue } from '../catalogue';
 
 export const documents = catalogue({
@@ -5,7 +6,7 @@ export const documents = catalogue({
     lead: 'A driver can publish trips once their licence is approved.',
     tabs: { pending: 'To check', approved: 'Approved', rejected: 'Rejected' },
     statuses: { pending: 'To check', approved: 'Approved', rejected: 'Rejected' },
-    kinds: { licence: 'Driving licence', id_card: 'ID card', registration: 'Vehicle registration' },
+    kinds: TERMS.en.documents,
     empty: {
       pending: 'No document is waiting. New ones appear here as drivers send them.',
       approved: 'No document has been approved yet.',
@@ -46,11 +47,7 @@ export const documents = catalogue({
     lead: 'Un conducteur peut publier des trajets dès que son permis est approuvé.',
     tabs: { pending: 'À vérifier', approved: 'Approuvés', rejected: 'Refusés' },
     statuses: { pending: 'À vérifier', approved: 'Approuvé', rejected: 'Refusé' },
-    kinds: {
-      licence: 'Permis de conduire',
-      id_card: 'Pièce d’identité',
-      registration: 'Carte grise',
-    },
+    kinds: TERMS.fr.documents,
     empty: {
       pending: 'Aucun document en attente. Ils arrivent ici dès que les conducteurs les envoient.',
       approved: 'Aucun document approuvé pour l’instant.',

@@ -1,39 +1,16 @@
+import { TERMS } from '@carpool/contract/terms';
 import { catalogue } from '../catalogue';
 
 export const places = catalogue({
   en: {
     lead: 'Stations, car washes, gas sellers and garages.',
     tabs: { open: 'Open', closed: 'Closed', duplicates: 'Duplicates' },
-    categories: {
-      fuel: 'Fuel',
-      car_wash: 'Car wash',
-      gas: 'Gas',
-      garage: 'Garage',
-      other: 'Other',
-    },
-    services: {
-      petrol: 'Petrol',
-      diesel: 'Diesel',
-      gas_cylinder: 'Gas cylinder',
-      wash: 'Wash',
-      air: 'Air',
-      other: 'Other',
-    },
-    statuses: { available: 'Available', out_of_stock: 'Out of stock', unconfirmed: 'Unconfirmed' },
+    ...TERMS.en,
     sources: {
       admin: 'Added by hand',
       osm: 'From OpenStreetMap',
       file: 'From a file',
       sample: 'Sample',
-    },
-    weekdays: {
-      mon: 'Monday',
-      tue: 'Tuesday',
-      wed: 'Wednesday',
-      thu: 'Thursday',
-      fri: 'Friday',
-      sat: 'Saturday',
-      sun: 'Sunday',
     },
     search: 'Name, brand or locality',
     allCategories: 'All categories',
@@ -71,7 +48,7 @@ export const places = catalogue({
       unknown: 'Unknown',
       always: 'Always open',
       weekly: 'By day',
-      hint: 'In the place’s own time: 6-22, or 07:30-12:00, 15:00-02:00. Leave a closed day empty.',
+      hint: 'In the place’s own time: 06:00-22:00, or 07:30-12:00, 15:00-02:00. Leave a closed day empty.',
       closed: 'Closed',
       copyMonday: 'Copy Monday to every day',
       invalid: 'Expected hours such as 06:00-22:00',
@@ -117,36 +94,12 @@ export const places = catalogue({
   fr: {
     lead: 'Stations, lavages, dépôts de gaz et garages.',
     tabs: { open: 'Ouverts', closed: 'Fermés', duplicates: 'Doublons' },
-    categories: {
-      fuel: 'Carburant',
-      car_wash: 'Lavage',
-      gas: 'Gaz',
-      garage: 'Garage',
-      other: 'Autre',
-    },
-    services: {
-      petrol: 'Essence',
-      diesel: 'Gasoil',
-      gas_cylinder: 'Bouteille de gaz',
-      wash: 'Lavage',
-      air: 'Gonflage',
-      other: 'Autre',
-    },
-    statuses: { available: 'Disponible', out_of_stock: 'En rupture', unconfirmed: 'Non confirmé' },
+    ...TERMS.fr,
     sources: {
       admin: 'Ajouté à la main',
       osm: 'Issu d’OpenStreetMap',
       file: 'Issu d’un fichier',
       sample: 'Exemple',
-    },
-    weekdays: {
-      mon: 'Lundi',
-      tue: 'Mardi',
-      wed: 'Mercredi',
-      thu: 'Jeudi',
-      fri: 'Vendredi',
-      sat: 'Samedi',
-      sun: 'Dimanche',
     },
     search: 'Nom, enseigne ou localité',
     allCategories: 'Toutes catégories',

@@ -1,44 +1,30 @@
-import type { Category, ServiceType } from '@carpool/rules/place';
+import { TERMS } from '@carpool/contract/terms';
+import type { Language } from '@carpool/rules/language';
+import type { Category, ServiceStatus, ServiceType } from '@carpool/rules/place';
 import { defineCatalogue } from '../../i18n/catalogue';
 import type { IconName } from '../../ui/icons';
+
+type Key = `category.${Category}` | `service.${ServiceType}` | `status.${ServiceStatus}`;
+
+function termsIn(language: Language): Record<Key, string> {
+  const { categories: category, services: service, statuses: status } = TERMS[language];
+  const entries = Object.entries({ category, service, status }).flatMap(([kind, names]) =>
+    Object.entries(names).map(([key, name]) => [`${kind}.${key}`, name]),
+  );
+  return Object.fromEntries(entries) as Record<Key, string>;
+}
 
 /** The names of categories, services and statuses, which the Station area shares. */
 export const { useT: useTerms } = defineCatalogue('place-terms', {
   en: {
-    'category.fuel': 'Fuel',
-    'category.car_wash': 'Car wash',
-    'category.gas': 'Gas',
-    'category.garage': 'Garage',
-    'category.other': 'Other',
-    'service.petrol': 'Petrol',
-    'service.diesel': 'Diesel',
-    'service.gas_cylinder': 'Gas cylinder',
-    'service.wash': 'Wash',
-    'service.air': 'Air',
-    'service.other': 'Other service',
-    'status.available': 'Available',
-    'status.out_of_stock': 'Out of stock',
-    'status.unconfirmed': 'Not confirmed',
+    ...termsIn('en'),
     'stock.available': '{{service}} available',
     'stock.out_of_stock': '{{service}} out of stock',
     stale: 'not recently confirmed',
     sample: 'Sample',
   },
   fr: {
-    'category.fuel': 'Carburant',
-    'category.car_wash': 'Lavage',
-    'category.gas': 'Gaz',
-    'category.garage': 'Garage',
-    'category.other': 'Autre',
-    'service.petrol': 'Essence',
-    'service.diesel': 'Gasoil',
-    'service.gas_cylinder': 'Bouteille de gaz',
-    'service.wash': 'Lavage',
-    'service.air': 'Gonflage',
-    'service.other': 'Autre service',
-    'status.available': 'Disponible',
-    'status.out_of_stock': 'En rupture',
-    'status.unconfirmed': 'Non confirmé',
+    ...termsIn('fr'),
     'stock.available': '{{service}} disponible',
     'stock.out_of_stock': '{{service}} en rupture',
     stale: 'non confirmé récemment',

@@ -1,9 +1,9 @@
+import { parseHours } from '@carpool/contract/places/hours-text';
 import type { Country } from '@carpool/rules/country';
 import type { Point } from '@carpool/rules/geo';
 import type { Hours } from '@carpool/rules/hours';
 import { normalisePhone } from '@carpool/rules/phone';
 import type { Category, ServiceType } from '@carpool/rules/place';
-import { parseHours } from './hours-text';
 import { CATEGORY_WORDS, meaningIn, SERVICE_WORDS } from './place-words';
 import { Problem } from './problems';
 

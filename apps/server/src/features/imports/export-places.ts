@@ -1,3 +1,4 @@
+import { formatHours } from '@carpool/contract/places/hours-text';
 import type { Language } from '@carpool/rules/language';
 import { nameKey } from '@carpool/rules/names';
 import { formatPhone } from '@carpool/rules/phone';
@@ -6,7 +7,6 @@ import { stringify } from 'csv-stringify/sync';
 import type { Db } from '../../db/database';
 import { readPlaceChanges } from '../places/service';
 import { defuse } from './formulas';
-import { formatHours } from './hours-text';
 import { CATEGORY_WORDS, COLUMN_WORDS, SERVICE_WORDS } from './place-words';
 
 type Column = [

@@ -10,7 +10,6 @@ export interface PlaceCounts {
   stations: number;
   /** Those with a status confirmed in the last 24 hours. */
   freshStations: number;
-  pendingClaims: number;
 }
 
 export function countPlaces(db: Db, nowMs: number): Promise<PlaceCounts> {
@@ -22,7 +21,6 @@ export function countPlaces(db: Db, nowMs: number): Promise<PlaceCounts> {
       sql<number>`(${selling} (
         select place_id from place_services where updated_at >= ${toIso(nowMs - STOCK_FRESH_FOR_MS)}
       ))`.as('freshStations'),
-      sql<number>`(select count(*) from place_claims where status = 'pending')`.as('pendingClaims'),
     ])
     .executeTakeFirstOrThrow();
 }

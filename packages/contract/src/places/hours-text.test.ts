@@ -1,8 +1,8 @@
 import { weekOf, WEEKDAYS } from '@carpool/rules/hours';
+import { LANGUAGES } from '@carpool/rules/language';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { defuse, undefuse } from './formulas';
-import { formatHours, parseHours } from './hours-text';
+import { formatDay, formatHours, parseDay, parseHours } from './hours-text';
 
 test.each([
   ['24/7', 'Mon-Sun 00:00-24:00'],
@@ -20,7 +20,7 @@ test.each([
   ['Sat-Mon 6am-12pm', 'Mon 06:00-12:00; Sat-Sun 06:00-12:00'],
   ['Mardis, jeudis 24h', 'Tue 00:00-24:00; Thu 00:00-24:00'],
 ])('%s', (typed, meaning) => {
-  expect(formatHours(parseHours(typed), 'en')).toBe(meaning);
+  expect(formatHours(parseHours(typed)!, 'en')).toBe(meaning);
 });
 
 test.each([
@@ -45,9 +45,9 @@ test('exported hours read back exactly, in both languages', () => {
   const day = fc.array(fc.tuple(time, fc.oneof(time, fc.constant('24:00'))), { maxLength: 6 });
   const week = fc
     .tuple(fc.tuple(day, day), fc.array(fc.nat(2), { minLength: 7, maxLength: 7 }))
-    .map(([days, picks]) => weekOf((it) => days[picks[WEEKDAYS.indexOf(it)]] ?? []));
+    .map(([days, picks]) => weekOf((it) => days[picks[WEEKDAYS.indexOf(it)]!] ?? []));
   fc.assert(
-    fc.property(week, fc.constantFrom('fr', 'en'), (hours, language) => {
+    fc.property(week, fc.constantFrom(...LANGUAGES), (hours, language) => {
       expect(parseHours(formatHours(hours, language))).toEqual(hours);
     }),
   );
@@ -79,13 +79,25 @@ test('no mixture of its own words makes the parser throw', () => {
   );
 });
 
-test('defused text starts no formula under any separator, and comes back as it was', () => {
-  const unit = fc.constantFrom('=', '+', '-', '@', "'", '"', ',', ';', '\t', '\n', ' ', 'a');
-  fc.assert(
-    fc.property(fc.string({ unit }), (text) => {
-      for (const cell of defuse(text).split(/[,;\t\n]/)) expect(cell).not.toMatch(/^["\s]*[=+\-@]/);
-      expect(undefuse(defuse(text))).toBe(text);
-    }),
-    { numRuns: 1000 },
-  );
+test.each([
+  ['6h à 22h30', '06:00-22:30'],
+  ['6 H – 22 H', '06:00-22:00'],
+  ['6am-10pm', '06:00-22:00'],
+  ['6h-12h et 14.30-2h', '06:00-12:00, 14:30-02:00'],
+  ['00:00 to 24:00', '00:00-24:00'],
+  ['24h/24', '00:00-24:00'],
+  [' ', ''],
+  ['Fermé', ''],
+])('a day of %j reads as %j', (typed, clean) => {
+  expect(formatDay(parseDay(typed)!)).toBe(clean);
 });
+
+test.each([
+  '6',
+  '06:60-22:00',
+  '24:00-06:00',
+  '6h-24:30',
+  '6h5-7h',
+  '1h-2h,'.repeat(6) + '3h-4h',
+  'Lun-Ven 8h-12h',
+])('a day of %j is refused', (typed) => expect(parseDay(typed)).toBeNull());

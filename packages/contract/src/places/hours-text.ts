@@ -1,24 +1,24 @@
-import { hoursInput } from '@carpool/contract/places/schemas';
 import { WEEKDAYS, type Hours, type Interval, type Weekday } from '@carpool/rules/hours';
 import type { Language } from '@carpool/rules/language';
 import { nameKey } from '@carpool/rules/names';
+import { TERMS } from '../terms';
+import { hoursInput } from './schemas';
 
-const DAY_NAMES: Record<Language, string[]> = {
-  fr: ['Lundi', 'Mardi', 'Mercredi', 'Jeudi', 'Vendredi', 'Samedi', 'Dimanche'],
-  en: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
-};
 const CLOSED: Record<Language, string> = { fr: 'Fermé', en: 'Closed' };
 const MAX_LENGTH = 1000;
 
+export const formatDay = (intervals: Interval[]): string =>
+  intervals.map((interval) => interval.join('-')).join(', ');
+
 /** `Lun-Ven 06:00-12:00, 14:00-22:00; Sam 08:00-12:00` */
 export function formatHours(hours: Hours, language: Language): string {
-  const days = WEEKDAYS.map((day) => hours[day].map((it) => it.join('-')).join(', '));
-  const name = (day: number): string | undefined => DAY_NAMES[language][day]?.slice(0, 3);
+  const days = WEEKDAYS.map((day) => formatDay(hours[day]));
+  const names = WEEKDAYS.map((day) => TERMS[language].weekdays[day].slice(0, 3));
   const rules = days.flatMap((times, first) => {
     if (times === '' || times === days[first - 1]) return [];
     let last = first;
     while (days[last + 1] === times) last++;
-    return `${name(first)}${last > first ? `-${name(last)}` : ''} ${times}`;
+    return `${names[first]}${last > first ? `-${names[last]}` : ''} ${times}`;
   });
   return rules.join('; ') || CLOSED[language];
 }
@@ -39,8 +39,8 @@ const PHRASES = Object.entries({
 
 function dayOf(typed = ''): number {
   const key = nameKey(typed).replace(/(?<=.{5})s$/, '');
-  const found = Object.values(DAY_NAMES).map((names) =>
-    names.findIndex((name) => name.toLowerCase().startsWith(key)),
+  const found = Object.values(TERMS).map(({ weekdays }) =>
+    WEEKDAYS.findIndex((day) => weekdays[day].toLowerCase().startsWith(key)),
   );
   return Math.max(...found);
 }
@@ -117,4 +117,11 @@ export function parseHours(text: string): Hours | null {
     }
   }
   return hoursInput.safeParse(week).data ?? null;
+}
+
+/** One day's hours, such as `6h à 22h30`. Empty means closed; text that names days is refused. */
+export function parseDay(text: string): Interval[] | null {
+  if (!text.trim()) return [];
+  const week = parseHours(text);
+  return week && new Set(Object.values(week).map(formatDay)).size === 1 ? week.mon : null;
 }
