@@ -17,6 +17,22 @@ async function tabTo(page: Page, target: Locator) {
   throw new Error(`Tab never reached ${String(target)}`);
 }
 
+/** Runs in the page: whatever scrolls sideways, and words of a sign or tile that are cut in two. */
+function misfits() {
+  const found = [...document.querySelectorAll('html, :has(> table)')]
+    .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+    .map((element) => element.ariaLabel ?? 'the page');
+  for (const { firstChild: text } of document.querySelectorAll('.sign, .pressable p')) {
+    for (const { 0: word, index } of text!.textContent!.matchAll(/[\p{L}’]{2,14}/gu)) {
+      const range = new Range();
+      range.setStart(text!, index);
+      range.setEnd(text!, index + word.length);
+      if (range.getClientRects().length > 1) found.push(word);
+    }
+  }
+  return found;
+}
+
 test('only an administrator gets in, and needs no mouse, wide screen or English', async ({
   server,
   device,
@@ -85,7 +101,7 @@ test('only an administrator gets in, and needs no mouse, wide screen or English'
     ]);
   });
 
-  await test.step('every page fits 320 pixels and passes axe, in French and in the dark', async () => {
+  await test.step('every page fits 320 pixels, also with text doubled, and passes axe, in French and in the dark', async () => {
     const user = await server.user({
       name: 'Compte-de-test-au-nom-interminable-et-sans-aucune-espace',
     });
@@ -103,6 +119,9 @@ test('only an administrator gets in, and needs no mouse, wide screen or English'
       viewport: { width: 320, height: 640 },
     });
     await openOffice(small, admin);
+    const browser = await small.context().newCDPSession(small);
+    const setTextSize = (standard: number) =>
+      browser.send('Page.setFontSizes', { fontSizes: { standard } });
     const pages = {
       '': 'Dernières actions',
       documents: 'Taille réelle',
@@ -123,7 +142,11 @@ test('only an administrator gets in, and needs no mouse, wide screen or English'
       await small.goto(`/office/${path}`);
       await expect(small.getByRole('main')).toContainText(words);
       await expectAccessible(small);
-      expect(await small.evaluate(() => document.documentElement.scrollWidth), path).toBe(320);
+      for (const pixels of [32, 16]) {
+        await setTextSize(pixels);
+        await expect(small.locator('html')).toHaveCSS('font-size', `${pixels}px`);
+        expect(await small.evaluate(misfits), `${path} at ${pixels}px`).toEqual([]);
+      }
     }
     await small.getByRole('button', { name: 'Menu', exact: true }).click();
     await small.getByRole('dialog').getByText('English').click();

@@ -5,7 +5,7 @@ import { createStation } from '../apps/server/test/places';
 import { confirm, DESK, openOffice, openSection } from './support/office';
 import { expect, expectAccessible, test } from './support/test';
 
-test('places are added, edited, merged, closed, imported and exported', async ({
+test('places are added, edited, merged, closed, imported and exported, and zones imported and deleted', async ({
   server,
   device,
 }) => {
@@ -71,7 +71,10 @@ test('places are added, edited, merged, closed, imported and exported', async ({
     await createStation(admin, { name: 'Station Etoile', lat, lng, services: [{ type: 'air' }] });
     await openSection(page, 'Places');
     await page.getByText('Duplicates', { exact: true }).click();
-    await page.getByRole('cell', { name: 'Station Étoile' }).getByRole('button').click();
+    const kept = page.getByRole('cell', {
+      name: /Station Étoile.*Enseigne test · Mon-Sat 06:00-22:30/,
+    });
+    await kept.getByRole('button').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Keep this one' }).click();
     await expect(page.getByText('No two places look like the same one.')).toBeVisible();
 
@@ -124,5 +127,39 @@ test('places are added, edited, merged, closed, imported and exported', async ({
     const csv = await readFile(await download.path(), 'utf8');
     expect(csv).toContain('Lavage Sèmè');
     expect(csv).toContain("'=1+1");
+  });
+
+  await test.step('an imported zone keeps its edit through a failed save and Cancel, then is deleted', async () => {
+    const geometry = {
+      type: 'LineString',
+      coordinates: [
+        [2.41, 6.36],
+        [2.42, 6.37],
+      ],
+    };
+    const feature = { type: 'Feature', geometry, properties: { name: 'École', limit_kmh: 30 } };
+    await page.getByRole('radiogroup', { name: 'Show' }).getByText('Speed zones').click();
+    await expect(page.getByRole('button', { name: 'Download the CSV' })).toBeHidden();
+    await page.locator('input[type=file]').setInputFiles({
+      name: 'zones.geojson',
+      mimeType: 'application/geo+json',
+      buffer: Buffer.from(JSON.stringify({ type: 'FeatureCollection', features: [feature] })),
+    });
+    await expect(page.getByRole('row', { name: /École 30 km\/h.*To add/ })).toBeVisible();
+    await press('Import 1 change');
+    await expect(page.getByText('The file is imported.')).toBeVisible();
+
+    await openSection(page, 'Speed zones');
+    await page.getByRole('button', { name: /École/ }).click();
+    await field('Limit in km/h').fill('40');
+    await page.route('**/admin/zones/*', (route) => route.abort(), { times: 1 });
+    await press('Save');
+    await expect(page.getByText('The server is not answering.')).toBeVisible();
+    await press('Cancel');
+    await press('Keep editing');
+    await expect(field('Limit in km/h')).toHaveValue('40');
+    await confirm(page, 'Delete the zone');
+    await expect(page.getByText('No zone in view.')).toBeVisible();
+    expect((await admin.api.listZones({ query: {} })).items).toEqual([]);
   });
 });

@@ -40,7 +40,8 @@ export const whereIs = ({ locality, city }: Place): string =>
   [...new Set([locality, city])].filter(Boolean).join(', ');
 
 export function explainError(error: unknown): string {
-  if (error instanceof NetworkError) return t('errors:offline');
+  if (error instanceof NetworkError)
+    return t(navigator.onLine ? 'errors:codes.unavailable' : 'errors:offline');
   if (!(error instanceof ApiError && error.code in errors.en.codes)) return t('errors:unknown');
   const reason = t(`errors:codes.${error.code as keyof typeof errors.en.codes}`);
   if (!error.retryAfterS) return reason;

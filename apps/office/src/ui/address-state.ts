@@ -11,12 +11,3 @@ export function useAddressText(name: string): [string, (value: string) => void] 
   }
   return [params.get(name) ?? '', set];
 }
-
-/** The same for one of a few values, of which the first is the default. */
-export function useAddressChoice<Value extends string>(
-  name: string,
-  options: readonly [Value, ...Value[]],
-): [Value, (value: Value) => void] {
-  const [text, set] = useAddressText(name);
-  return [options.find((option) => option === text) ?? options[0], set];
-}

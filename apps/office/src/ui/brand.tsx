@@ -9,10 +9,10 @@ export function Brand(): ReactNode {
     <Group gap="xs" wrap="nowrap">
       <img src={logo} alt="" width={44} height={44} />
       <div>
-        <Text className="sign" fz={20} lh={1.1}>
+        <Text className="sign" fz="min(1.25rem, 7.5vw)" lh={1.1}>
           En Route
         </Text>
-        <Text size="xs" fw={700}>
+        <Text fz="min(0.8125rem, 6vw)" fw={700}>
           {t('backOffice')}
         </Text>
       </div>

@@ -1,4 +1,4 @@
-import { Group, Text, UnstyledButton } from '@mantine/core';
+import { Box, Group, Text, UnstyledButton } from '@mantine/core';
 import type { ReactNode } from 'react';
 import classes from './list-row.module.css';
 
@@ -22,15 +22,15 @@ export function ListRow({
       data-paint={current ? 'lagoon' : undefined}
       onClick={onClick}
     >
-      <Group justify="space-between" gap="xs" wrap="nowrap">
-        <div>
+      <Group justify="space-between" gap="xs">
+        <Box flex="1 1 8rem">
           <Text component="span" size="sm" fw={700} lineClamp={2}>
             {title}
           </Text>
           <Text component="span" display="block" size="xs" c={current ? undefined : 'dimmed'}>
             {caption}
           </Text>
-        </div>
+        </Box>
         {mark && <span className={classes.mark}>{mark}</span>}
       </Group>
     </UnstyledButton>

@@ -71,6 +71,16 @@ body {
   font-weight: 700;
 }
 
+.mantine-Input-wrapper {
+  --input-left-section-width: 34px;
+  --input-right-section-width: 30px;
+  --input-padding: 12px !important;
+}
+
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-Input-input:focus {
   outline: 2px solid var(--link);
 }
@@ -85,6 +95,25 @@ body {
   & th {
     color: var(--textMuted);
     font-size: var(--mantine-font-size-xs);
+  }
+}
+
+/* With room for only a word or two across, a row's cells go one under another. */
+@media (max-width: 16em) {
+  .mantine-Table-table {
+    overflow-wrap: anywhere;
+
+    & thead {
+      position: absolute;
+      width: 1px;
+      overflow: hidden;
+      clip-path: inset(50%);
+    }
+
+    & td {
+      display: block;
+      text-align: left !important;
+    }
   }
 }
 

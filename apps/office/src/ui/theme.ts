@@ -22,10 +22,15 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   fontSizes: { xs: '0.8125rem', sm: '0.9375rem' },
-  spacing: { xs: '0.5rem', sm: '0.75rem', md: '1rem', lg: '1.5rem', xl: '2rem' },
+  // In pixels, so that large text takes the room and its margins do not.
+  spacing: { xs: '8px', sm: '12px', md: '16px', lg: '24px', xl: '32px' },
   headings: {
     sizes: {
-      h1: { fontSize: 'clamp(1.375rem, 4vw, 1.875rem)', lineHeight: '1.2', fontWeight: '400' },
+      h1: {
+        fontSize: 'clamp(min(1.375rem, 9vw), 4vw, 1.875rem)',
+        lineHeight: '1.2',
+        fontWeight: '400',
+      },
       h2: { fontSize: '1.0625rem', lineHeight: '1.4' },
       h3: { fontSize: '0.9375rem', lineHeight: '1.4' },
     },

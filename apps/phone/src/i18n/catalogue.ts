@@ -1,5 +1,5 @@
 import '../platform/plural-rules';
-import type { Language } from '@carpool/rules/language';
+import { withFrenchSpacing, type Language } from '@carpool/rules/language';
 import { createInstance } from 'i18next';
 import { currentLanguage, useLanguage } from './language';
 
@@ -59,12 +59,3 @@ export function defineCatalogue<const T extends Texts>(
 }
 
 const countOf = (values?: { count?: number }): { count?: number } => ({ count: values?.count });
-
-/** French puts a space before `?` and inside quotes, where a line must not break. */
-const withFrenchSpacing = (texts: Texts): Texts =>
-  Object.fromEntries(
-    Object.entries(texts).map(([key, text]) => [
-      key,
-      text.replace(/ ([?!:;»])/g, '\u00a0$1').replace(/« /g, '«\u00a0'),
-    ]),
-  );

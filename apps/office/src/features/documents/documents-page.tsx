@@ -3,30 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../../api/hooks';
 import { formatAge, nameOfPerson } from '../../i18n/format';
-import { useAddressChoice } from '../../ui/address-state';
-import { Choice } from '../../ui/choice';
 import { Page } from '../../ui/page';
 import { Queue } from '../../ui/queue';
+import { useTabs } from '../../ui/use-tabs';
 import { DocumentReview } from './document-review';
 
 export function DocumentsPage(): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
-  const [status, setStatus] = useAddressChoice('status', DOCUMENT_STATUSES);
+  const [status, tabs] = useTabs('status', DOCUMENT_STATUSES, (option) => t(`tabs.${option}`));
   const pages = usePages('listDocumentsToReview', { status });
   return (
-    <Page
-      title={t('common:sections.documents')}
-      lead={t('lead')}
-      actions={
-        <Choice
-          label={t('common:show')}
-          options={DOCUMENT_STATUSES}
-          labelOf={(option) => t(`tabs.${option}`)}
-          value={status}
-          onChange={setStatus}
-        />
-      }
-    >
+    <Page title={t('common:sections.documents')} lead={t('lead')} actions={tabs}>
       <Queue
         pages={pages}
         empty={t(`empty.${status}`)}

@@ -5,11 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, FILE_TIMEOUT_MS } from '../../api/client';
 import { currentLanguage } from '../../i18n/i18n';
-import { useAddressChoice } from '../../ui/address-state';
 import { Board } from '../../ui/board';
-import { Choice } from '../../ui/choice';
 import { Page } from '../../ui/page';
 import { useAction } from '../../ui/use-action';
+import { useTabs } from '../../ui/use-tabs';
 import { FileImport } from './file-import';
 
 /** The request carries a token, so a plain link could not make it. */
@@ -25,22 +24,10 @@ async function downloadPlaces(fileName: string): Promise<void> {
 
 export function ImportPage(): ReactNode {
   const { t } = useTranslation(['imports', 'common']);
-  const [kind, setKind] = useAddressChoice('kind', IMPORT_KINDS);
+  const [kind, tabs] = useTabs('kind', IMPORT_KINDS, (option) => t(`common:sections.${option}`));
   const download = useAction(downloadPlaces);
   return (
-    <Page
-      title={t('common:sections.imports')}
-      lead={t('lead')}
-      actions={
-        <Choice
-          label={t('kind')}
-          options={IMPORT_KINDS}
-          labelOf={(option) => t(`common:sections.${option}`)}
-          value={kind}
-          onChange={setKind}
-        />
-      }
-    >
+    <Page title={t('common:sections.imports')} lead={t('lead')} actions={tabs}>
       <FileImport key={kind} kind={kind} />
       {kind === 'places' && (
         <Board title={t('export.title')}>

@@ -31,7 +31,11 @@ function ClaimView({ claim }: { claim: AdminClaim }): ReactNode {
           ],
           [
             t('claim.stationPhone'),
-            placePhone && <Anchor href={`tel:${placePhone}`}>{formatPhone(placePhone)}</Anchor>,
+            placePhone ? (
+              <Anchor href={`tel:${placePhone}`}>{formatPhone(placePhone)}</Anchor>
+            ) : (
+              t('claim.noPhone')
+            ),
           ],
           [t('claim.sentOn'), formatTime(claim.createdAt)],
           [t('claim.reason'), claim.reason],

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddressChoice } from '../../ui/address-state';
 import { Board } from '../../ui/board';
-import { Choice } from '../../ui/choice';
 import { Page } from '../../ui/page';
+import { useTabs } from '../../ui/use-tabs';
 import { ClaimsQueue } from './claims-queue';
 import { LinkForm } from './link-form';
 import { LinksTable } from './links-table';
@@ -12,21 +11,9 @@ const TABS = ['pending', 'linked', 'rejected'] as const;
 
 export function ManagersPage(): ReactNode {
   const { t } = useTranslation(['managers', 'common']);
-  const [tab, setTab] = useAddressChoice('tab', TABS);
+  const [tab, tabs] = useTabs('tab', TABS, (option) => t(`tabs.${option}`));
   return (
-    <Page
-      title={t('common:sections.managers')}
-      lead={t('lead')}
-      actions={
-        <Choice
-          label={t('common:show')}
-          options={TABS}
-          labelOf={(option) => t(`tabs.${option}`)}
-          value={tab}
-          onChange={setTab}
-        />
-      }
-    >
+    <Page title={t('common:sections.managers')} lead={t('lead')} actions={tabs}>
       {tab === 'linked' ? (
         <>
           <Board title={t('link.title')}>

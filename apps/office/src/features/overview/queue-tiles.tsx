@@ -16,7 +16,7 @@ const QUEUES = [
 export function QueueTiles({ waiting }: { waiting: Waiting }): ReactNode {
   const { t } = useTranslation('overview');
   return (
-    <SimpleGrid cols={{ base: 2, sm: 4 }}>
+    <SimpleGrid minColWidth="min(100%, max(8rem, 20%))" autoFlow="auto-fit">
       {QUEUES.map(([queue, path]) => {
         const count = waiting[queue];
         const Icon = count > 0 ? IconArrowRight : IconCheck;

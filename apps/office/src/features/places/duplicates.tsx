@@ -1,5 +1,7 @@
 import type { AdminPlace } from '@carpool/contract/places/admin-schemas';
+import { formatHours } from '@carpool/contract/places/hours-text';
 import { distanceM } from '@carpool/rules/geo';
+import { formatPhone } from '@carpool/rules/phone';
 import type { Place } from '@carpool/rules/place';
 import { Box, Divider, Group, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -7,15 +9,30 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { useReply } from '../../api/hooks';
 import { formatNumber, nameOfPlace } from '../../i18n/format';
+import { currentLanguage } from '../../i18n/i18n';
 import { Board } from '../../ui/board';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { DataTable } from '../../ui/data-table';
+import { Caption } from '../../ui/links';
 import { PlacePicker } from '../../ui/place-picker';
 import { Empty, Loaded } from '../../ui/states';
 import { PlaceLink } from './places-table';
 
 const metresBetween = (a: Place, b: Place): string =>
   `${formatNumber(Math.round(distanceM(a, b)))} m`;
+
+/** What tells two places of the same name apart. */
+function Particulars({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation('places');
+  const known = [
+    place.brand,
+    place.address,
+    place.phone && formatPhone(place.phone),
+    place.hours && formatHours(place.hours, currentLanguage()),
+    place.services.map(({ type }) => t(`services.${type}`)).join(', '),
+  ];
+  return <Caption>{known.filter(Boolean).join(' · ')}</Caption>;
+}
 
 function MergeButton({
   kept,
@@ -54,6 +71,7 @@ export function Duplicates(): ReactNode {
   const side = (kept: Place, duplicate: Place): ReactNode => (
     <Stack gap={4} align="flex-start" pb={4}>
       <PlaceLink place={kept} />
+      <Particulars place={kept} />
       <MergeButton kept={kept} duplicate={duplicate} label={t('duplicates.keep')} />
     </Stack>
   );

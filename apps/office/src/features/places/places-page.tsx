@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { usePages } from '../../api/hooks';
-import { useAddressChoice, useAddressText } from '../../ui/address-state';
-import { Choice } from '../../ui/choice';
+import { useAddressText } from '../../ui/address-state';
 import { Page } from '../../ui/page';
 import { SearchField } from '../../ui/search-field';
+import { useTabs } from '../../ui/use-tabs';
 import { Duplicates } from './duplicates';
 import { PlacesMap } from './places-map';
 import { PlacesTable } from './places-table';
@@ -68,20 +68,14 @@ function Browser({ closed }: { closed: boolean }): ReactNode {
 
 export function PlacesPage(): ReactNode {
   const { t } = useTranslation(['places', 'common']);
-  const [tab, setTab] = useAddressChoice('tab', TABS);
+  const [tab, tabs] = useTabs('tab', TABS, (option) => t(`tabs.${option}`));
   return (
     <Page
       title={t('common:sections.places')}
       lead={t('lead')}
       actions={
         <>
-          <Choice
-            label={t('common:show')}
-            options={TABS}
-            labelOf={(option) => t(`tabs.${option}`)}
-            value={tab}
-            onChange={setTab}
-          />
+          {tabs}
           <Button component={Link} to="/places/new">
             {t('add')}
           </Button>

@@ -21,7 +21,7 @@ export function ServicesField({
       description={t('fields.servicesHint')}
       {...form.getInputProps('services')}
     >
-      <SimpleGrid cols={{ base: 2, xs: 3 }} spacing="xs" mt="xs">
+      <SimpleGrid minColWidth="min(100%, max(7rem, 30%))" spacing="xs" mt="xs">
         {SERVICE_TYPES.map((type) => {
           const service = stated.find((candidate) => candidate.type === type);
           return (

@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { usePages } from '../../api/hooks';
 import { formatAge, formatTime, nameOfPerson } from '../../i18n/format';
-import { useAddressChoice } from '../../ui/address-state';
 import { Board } from '../../ui/board';
-import { Choice } from '../../ui/choice';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Facts, Prose } from '../../ui/facts';
 import { Caption, PersonLink } from '../../ui/links';
 import { Page } from '../../ui/page';
 import { Plate } from '../../ui/plate';
 import { Queue } from '../../ui/queue';
+import { useTabs } from '../../ui/use-tabs';
 import { SuspensionButton } from '../users/parts';
 
 function ReportView({ report }: { report: Report }): ReactNode {
@@ -66,21 +65,9 @@ function ReportView({ report }: { report: Report }): ReactNode {
 
 export function ReportsPage(): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
-  const [status, setStatus] = useAddressChoice('status', REPORT_STATUSES);
+  const [status, tabs] = useTabs('status', REPORT_STATUSES, (option) => t(`tabs.${option}`));
   return (
-    <Page
-      title={t('common:sections.reports')}
-      lead={t('lead')}
-      actions={
-        <Choice
-          label={t('common:show')}
-          options={REPORT_STATUSES}
-          labelOf={(option) => t(`tabs.${option}`)}
-          value={status}
-          onChange={setStatus}
-        />
-      }
-    >
+    <Page title={t('common:sections.reports')} lead={t('lead')} actions={tabs}>
       <Queue
         pages={usePages('listReports', { status })}
         empty={t(`empty.${status}`)}

@@ -4,30 +4,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../../api/hooks';
 import { formatTime } from '../../i18n/format';
-import { useAddressChoice, useAddressText } from '../../ui/address-state';
+import { useAddressText } from '../../ui/address-state';
 import { Board } from '../../ui/board';
-import { Choice } from '../../ui/choice';
 import { PagedTable } from '../../ui/data-table';
 import { PersonLink } from '../../ui/links';
 import { Page } from '../../ui/page';
 import { SearchField } from '../../ui/search-field';
+import { useTabs } from '../../ui/use-tabs';
 import { Standing } from './standing';
 
 export function UsersPage(): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const [q, setQ] = useAddressText('q');
-  const [group, setGroup] = useAddressChoice('group', USER_GROUPS);
+  const [group, tabs] = useTabs('group', USER_GROUPS, (option) => t(`groups.${option}`));
   return (
     <Page title={t('common:sections.users')} lead={t('lead')}>
       <Group gap="sm">
         <SearchField label={t('search')} initial={q} onSearch={setQ} />
-        <Choice
-          label={t('common:show')}
-          options={USER_GROUPS}
-          labelOf={(option) => t(`groups.${option}`)}
-          value={group}
-          onChange={setGroup}
-        />
+        {tabs}
       </Group>
       <Board flush>
         <PagedTable

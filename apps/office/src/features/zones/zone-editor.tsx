@@ -1,12 +1,13 @@
 import { zoneInput, type Zone } from '@carpool/contract/zones/schemas';
 import { Button, Group, NumberInput, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { Board } from '../../ui/board';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Notice } from '../../ui/plate';
-import { UnsavedGuard } from '../../ui/unsaved-guard';
+import { UnsavedGuard, UnsavedQuestion } from '../../ui/unsaved-guard';
 import { useAction } from '../../ui/use-action';
 import { inputOf, type ZoneFormState, type ZoneValues } from './zone-values';
 
@@ -20,6 +21,7 @@ interface Props {
 export function ZoneEditor({ form, zone, onDone }: Props): ReactNode {
   const { t } = useTranslation(['zones', 'common']);
   const { shape, points } = form.values;
+  const [asking, question] = useDisclosure();
   const save = useAction(async (values: ZoneValues) => {
     const body = inputOf(values, zone);
     await (zone ? api.updateZone({ params: { id: zone.id }, body }) : api.createZone({ body }));
@@ -29,6 +31,7 @@ export function ZoneEditor({ form, zone, onDone }: Props): ReactNode {
   return (
     <Board title={zone ? t('edit') : t(`draw.${shape}`)}>
       <UnsavedGuard isDirty={() => form.isDirty()} />
+      <UnsavedQuestion opened={asking} onStay={question.close} onLeave={onDone} />
       <form onSubmit={form.onSubmit((values) => save.mutate(values))}>
         <Stack gap="sm">
           <Text size="sm" role="status">
@@ -75,7 +78,7 @@ export function ZoneEditor({ form, zone, onDone }: Props): ReactNode {
             )}
           </Group>
           <Group justify="flex-end" gap="sm">
-            <Button variant="default" onClick={onDone}>
+            <Button variant="default" onClick={() => (form.isDirty() ? question.open() : onDone())}>
               {t('common:cancel')}
             </Button>
             <Button type="submit" loading={save.isPending}>

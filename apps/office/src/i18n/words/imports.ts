@@ -6,7 +6,6 @@ const problems: Record<ImportProblemCode, string> = IMPORT_PROBLEMS;
 export const imports = catalogue({
   en: {
     lead: 'You see what a file would change before anything is imported.',
-    kind: 'What to import',
     places: {
       title: 'Import places',
       format:
@@ -53,7 +52,6 @@ export const imports = catalogue({
   },
   fr: {
     lead: 'Vous voyez ce qu’un fichier changerait avant de l’importer.',
-    kind: 'Quoi importer',
     places: {
       title: 'Importer des lieux',
       format:

@@ -34,9 +34,9 @@ export function TownSearch(): ReactNode {
       aria-label={t('map.goTo')}
       placeholder={t('map.goTo')}
       pos="absolute"
-      top={10}
-      left={10}
-      w="min(16rem, 100% - 4.25rem)"
+      top="10px"
+      left="10px"
+      w="min(16rem, 100% - 68px)"
       searchable
       selectFirstOptionOnChange
       maxLength={MAX_SEARCH_LENGTH}
