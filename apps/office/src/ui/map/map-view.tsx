@@ -80,10 +80,11 @@ function Canvas({ styleUrl, start, onView, children }: Props & { styleUrl: strin
     try {
       const created = create(container.current);
       created.addControl(new NavigationControl({ showCompass: false }));
-      created.on('moveend', () => moved(created));
       created.on('error', () => setFailed(true));
       created.on('style.load', () => {
         setMap(created);
+        // Not sooner: a map that failed is hidden, and would report an empty view.
+        created.on('moveend', () => moved(created));
         moved(created);
       });
       // Children tidy up after their parent, and need the map to do so.
