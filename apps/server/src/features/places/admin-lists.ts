@@ -1,7 +1,7 @@
 import type { AdminPlace, PlacesMap } from '@carpool/contract/places/admin-schemas';
 import { id, text, type List } from '@carpool/contract/shapes';
 import type { Country } from '@carpool/rules/country';
-import { queryTokens } from '@carpool/rules/names';
+import { nameKey, queryTokens } from '@carpool/rules/names';
 import type { Category, Place } from '@carpool/rules/place';
 import type { PlaceSet } from '@carpool/rules/place-set';
 import type { Bounds } from '@carpool/rules/point-index';
@@ -37,24 +37,41 @@ interface TableQuery {
   limit: number;
 }
 
+/**
+ * By name, with names that start as typed before the other matches. That is what a person looks
+ * for, and it spares a search for "station" from passing over every name before S.
+ */
 export async function listPlaces(db: Db, query: TableQuery): Promise<List<AdminPlace>> {
-  const after = readCursor(query.cursor, z.tuple([text(100, 0), id]));
+  const after = readCursor(query.cursor, z.tuple([z.boolean(), text(100, 0), id]));
   // Tokens hold only letters and digits, so none is an operator of the text search.
   const words = queryTokens(query.q ?? '').map((it) => `${it.slice(0, SEARCH_WORD_LENGTH)}:*`);
   let select = selectRecords(db)
     .select(['sortName', managerCount(sql.ref('places.id')).as('managerCount')])
     .where('closed', '=', query.closed)
     .orderBy('sortName')
-    .orderBy('id')
-    .limit(query.limit + 1);
+    .orderBy('id');
   if (query.closed) select = select.where('mergedInto', 'is', null);
   if (query.category) select = select.where('category', '=', query.category);
   if (query.country) select = select.where('country', '=', query.country);
-  if (after) select = select.where(sql<boolean>`(sort_name, id) > (${sql.join(after)})`);
   if (words.length > 0) {
     select = select.where(sql<boolean>`search_words @@ ${words.join(' & ')}::tsquery`);
   }
-  const page = toPage(await select.execute(), query.limit, (row) => [row.sortName, row.id]);
+
+  const start = nameKey(query.q ?? '');
+  const rows = [];
+  for (const leading of start ? [true, false] : [true]) {
+    if (rows.length > query.limit || (leading && after?.[0] === false)) continue;
+    let part = select.where('sortName', leading ? 'like' : 'not like', `${start}%`);
+    if (after?.[0] === leading) {
+      part = part.where(sql<boolean>`(sort_name, id) > (${sql.join(after.slice(1))})`);
+    }
+    rows.push(...(await part.limit(query.limit + 1 - rows.length).execute()));
+  }
+  const page = toPage(rows, query.limit, ({ sortName, id }) => [
+    sortName.startsWith(start),
+    sortName,
+    id,
+  ]);
   return { ...page, items: page.items.map(toAdminPlace) };
 }
 

@@ -202,3 +202,18 @@ test('the table is searched as people type, and paged without gaps', async () =>
   } while (cursor);
   expect([ids.length, new Set(ids).size]).toEqual([5, 5]);
 });
+
+test('a search of the table puts names that start as typed first, across pages', async () => {
+  const admin = await server.admin();
+  for (const name of ['Avenue du Port', 'Port Sud', 'Zone du port', 'Garage', 'Pòrt Nord']) {
+    await createStation(admin, { name });
+  }
+  const names = [];
+  let cursor;
+  do {
+    const page = await admin.api.adminPlaces({ query: { q: 'PORT', limit: 1, cursor } });
+    names.push(...page.items.map(({ name }) => name));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(names).toEqual(['Pòrt Nord', 'Port Sud', 'Avenue du Port', 'Zone du port']);
+});
