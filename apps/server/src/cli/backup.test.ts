@@ -121,6 +121,7 @@ test.skipIf(!hasPostgres)(
       refused('no carpool data'),
     );
     expect(await addAdmin()).toEqual(refused('holds the files of another'));
+    expect(await runCarpool(target, ['restore', archive])).toEqual(refused('the backup lacks'));
     await files.remove(path);
     expect((await addAdmin()).output).toContain('Created a production database');
   },

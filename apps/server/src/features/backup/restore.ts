@@ -9,7 +9,8 @@ import { applyMigrations } from '../../db/migrate';
 import { Bus, LISTENER_NAME } from '../../platform/bus';
 import { renewEpochs } from '../../platform/catalogue';
 import { systemClock } from '../../platform/clock';
-import { filesRoot, pathsUnder, syncTree } from '../../platform/files';
+import { filesRoot, openFiles, pathsUnder, syncTree } from '../../platform/files';
+import { editionsRoot } from '../../platform/map-edition';
 import { OperatorError } from '../../platform/operator-error';
 import { withScratch } from '../../platform/scratch';
 import { createStore } from '../../platform/store';
@@ -56,6 +57,19 @@ async function refuseIfInUse(db: Db, overwrite: boolean | undefined): Promise<vo
       );
     }
   }
+}
+
+/** The files may be another database's, as when DATABASE_URL was forgotten. Maps can be imported again. */
+async function refuseToLoseFiles(dataDir: string, staging: string): Promise<void> {
+  const files = openFiles(dataDir);
+  const saved = new Set(await pathsUnder(filesRoot(staging)));
+  const lost = (await pathsUnder(files.root)).filter(
+    (path) => !saved.has(path) && !join(files.root, path).startsWith(editionsRoot(files)),
+  );
+  if (lost.length === 0) return;
+  throw new OperatorError(
+    `${dataDir} holds files that the backup lacks. Check DATABASE_URL, or add --overwrite to erase them.`,
+  );
 }
 
 async function loadTable(db: Db, { name, columns }: Table, path: string): Promise<number> {
@@ -121,6 +135,7 @@ export async function restore(
   return withScratch(options.dataDir, 'restore', async (staging) => {
     await refuseIfInUse(db, overwrite);
     const manifest = await unpack(archive, staging);
+    if (!overwrite) await refuseToLoseFiles(options.dataDir, staging);
     const store = createStore(db, new Bus(connection, options.log), systemClock);
     const restored = await store.transact(async (tx) => {
       await lock(tx.db, 'schema');
