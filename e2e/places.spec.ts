@@ -1,6 +1,6 @@
 import { distanceM } from '@carpool/rules/geo';
 import { placeName } from '@carpool/rules/place';
-import { HOUR_MS } from '@carpool/rules/time';
+import { DAY_MS, HOUR_MS } from '@carpool/rules/time';
 import sharp from 'sharp';
 import { createStation, makeManager, setStock } from '../apps/server/test/places';
 import { readyForOffline } from './support/phone';
@@ -182,7 +182,10 @@ test('without location the list is by name; search, hours, photos and Navigate s
   const handOffs = await catchHandOffs(page);
   const photos: string[] = [];
   page.on('request', (request) => request.url().includes('/photos/') && photos.push(request.url()));
-  await page.clock.setFixedTime('2027-01-09T01:30Z');
+  // It is 01:30 UTC on a Saturday, whatever this phone's clock has been set to.
+  const weekMs = 7 * DAY_MS;
+  await server.skipAhead(weekMs - ((server.now() - Date.parse('2000-01-01T01:30Z')) % weekMs));
+  await page.clock.setFixedTime('2020-01-03T12:00Z');
   await page.goto('/app/places');
   await expect.poll(() => cardNames(page)).toEqual(['Baobab', 'Étoile', 'Zénith']);
   await page.getByRole('button', { name: 'Open settings' }).click();

@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
 import { toast } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { SignedInOnly } from '../sign-in/parts';
 import { NotificationCard } from './notification-card';
 import { markRead, useNotifications } from './queries';
@@ -29,7 +29,7 @@ function useNewIds(shown: Notification[]): Set<string> {
 
 function NotificationList(): ReactNode {
   const t = useT();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const query = useNotifications();
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   const newIds = useNewIds(items);

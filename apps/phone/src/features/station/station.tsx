@@ -14,7 +14,7 @@ import { Rule, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
-import { useNow } from '../../ui/use-now';
+import { useServerNow } from '../../ui/use-server-now';
 import { useStationChange } from './queries';
 import { ServicesSheet } from './services-sheet';
 import { StockToggle } from './stock-toggle';
@@ -23,7 +23,7 @@ import { useT } from './words';
 export function Station({ place }: { place: Place }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const [editing, setEditing] = useState(false);
   const { id, services, country, locality, city } = place;
   const name = placeName(place, useLanguage());

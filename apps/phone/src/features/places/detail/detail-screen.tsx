@@ -16,7 +16,7 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { toast } from '../../../ui/toast';
 import { useLargeText } from '../../../ui/use-large-text';
-import { useNow } from '../../../ui/use-now';
+import { useServerNow } from '../../../ui/use-server-now';
 import { OpenNow } from '../open-now';
 import { NavigateButton, RememberedWay } from '../route/navigate-button';
 import { knownService } from '../route/use-drive';
@@ -35,7 +35,7 @@ function Detail({ place, service }: { place: Place; service?: ServiceType }): Re
   const routeLabel = useRouteT()('route');
   const format = useFormat();
   const navigation = useNavigation();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const large = useLargeText();
   const { position } = usePosition();
   const name = placeName(place, useLanguage());

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../ui/theme';
-import { useNow } from '../../../ui/use-now';
+import { useServerNow } from '../../../ui/use-server-now';
 import { PlaceCard } from '../place-card';
 
 interface PlaceListProps {
@@ -22,7 +22,7 @@ interface PlaceListProps {
 
 export function PlaceList(props: PlaceListProps): ReactNode {
   const { rows, origin, selected, subject, header, empty, onOpen, onEndReached } = props;
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const selectedId = selected?.id;
   return (
     <FlashList

@@ -6,7 +6,7 @@ import { Banner } from '../../../ui/banner';
 import { Chip, ChipRow } from '../../../ui/chip';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { useNow } from '../../../ui/use-now';
+import { useServerNow } from '../../../ui/use-server-now';
 import { PlaceCard } from '../place-card';
 import { useTerms } from '../terms';
 import type { RunOut } from './use-drive';
@@ -38,7 +38,7 @@ export function StopCard({ stop, isDestination, onPress }: StopCardProps): React
       {...{ place, detail }}
       distanceM={aheadM}
       only={service.type}
-      nowMs={useNow()}
+      nowMs={useServerNow()}
       onPress={() => onPress(stop)}
     />
   );
