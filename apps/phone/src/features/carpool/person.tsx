@@ -48,19 +48,21 @@ export function Person({ name, rating, detail, after }: PersonProps): ReactNode 
   const shown = name ?? t('anonymous');
   return (
     <Stack row wrap gap="sm">
-      <Board flush aria-hidden paint="sun" style={styles.initial}>
-        <Text variant="title" allowFontScaling={false}>
-          {[...shown][0]?.toUpperCase()}
-        </Text>
-      </Board>
-      <Stack gap="none" style={styles.name}>
-        <Text variant="title">{shown}</Text>
-        {rating && <Rating {...rating} />}
-        {!!detail && (
-          <Text variant="caption" color="textMuted">
-            {detail}
+      <Stack row gap="sm" style={styles.person}>
+        <Board flush aria-hidden paint="sun" style={styles.initial}>
+          <Text variant="title" allowFontScaling={false}>
+            {[...shown][0]?.toUpperCase()}
           </Text>
-        )}
+        </Board>
+        <Stack gap="none" style={styles.name}>
+          <Text variant="title">{shown}</Text>
+          {rating && <Rating {...rating} />}
+          {!!detail && (
+            <Text variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
       </Stack>
       {after}
     </Stack>
@@ -69,5 +71,7 @@ export function Person({ name, rating, detail, after }: PersonProps): ReactNode 
 
 const styles = StyleSheet.create({
   initial: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+  // What comes after moves to the next line before a name would break.
+  person: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1 },
 });

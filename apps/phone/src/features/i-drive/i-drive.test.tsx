@@ -190,6 +190,23 @@ describe('trips', () => {
     ]);
   });
 
+  it('publishes once when the first reply is lost, even with a field changed', async () => {
+    await renderApp('TripForm', {
+      user,
+      params: { id: trip.id, purpose: 'again' },
+      server: { ...ready, getTrip: () => trip, createTrip: lostReply },
+    });
+    await press('Publish trip');
+    await screen.findByText('No connection, try again');
+    serve({ createTrip: () => Promise.reject(new ApiError('idempotency_key_reused')) });
+    await press('Seats offered: fewer');
+    await press('Publish trip');
+    await expectToast('Already published, without your last change');
+    const [first, retry] = sent('createTrip');
+    expect(first!.headers).toEqual({ 'idempotency-key': expect.any(String) });
+    expect(retry!.headers).toEqual(first!.headers);
+  });
+
   it('warns before a new price cancels a pending request', async () => {
     const asked = aTrip({ requests: [aBooking()] });
     await renderApp('DriverTrip', {

@@ -5,6 +5,7 @@ import { seatsTaken, termsChange } from '@carpool/rules/carpool/trip';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { alreadyDone } from '../../api/already-done';
 import { useAttemptId } from '../../api/attempt-id';
 import { api } from '../../api/client';
 import { useRoute } from '../../api/route-provider';
@@ -33,6 +34,7 @@ import {
   type TripDraft,
 } from './trip-draft';
 
+/** It gives no trip when an earlier try, whose reply was lost, had already published. */
 function useSaveTrips(
   edited: Trip | undefined,
 ): UseMutationResult<TripSummary[], Error, TripDraft> {
@@ -41,9 +43,11 @@ function useSaveTrips(
     async mutationFn(draft: TripDraft) {
       const body = toTripInput(draft, edited);
       if (edited) return [await api.updateTrip({ params: { id: edited.id }, body })];
-      if (!draft.repeat) return [await api.createTrip({ headers, body })];
       const series = { ...body, departAts: departuresOf(draft) };
-      return (await api.createTripSeries({ headers, body: series })).items;
+      const publishing = draft.repeat
+        ? api.createTripSeries({ headers, body: series }).then(({ items }) => items)
+        : api.createTrip({ headers, body }).then((trip) => [trip]);
+      return (await publishing.catch(alreadyDone('idempotency_key_reused'))) ?? [];
     },
     onSuccess: (trips) => Promise.all(trips.map(({ id }) => refreshTrip(id))),
   });
@@ -87,7 +91,8 @@ export function TripForm({
   }
 
   function leave([first, ...others]: TripSummary[]): void {
-    toast.done(edited ? t('saved') : t('published', { count: others.length + 1 }));
+    if (first) toast.done(edited ? t('saved') : t('published', { count: others.length + 1 }));
+    else toast.news(t('alreadyPublished'));
     if (edited) return navigation.goBack();
     offerPush();
     if (first && others.length === 0) navigation.replace('DriverTrip', { id: first.id });
