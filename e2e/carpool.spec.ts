@@ -165,6 +165,13 @@ test('check 11: offline, a viewed trip reopens, Book says so, and nothing is sen
   await answerQuestion(page, 'Cancel booking');
   await expect(shown(page, 'You cancelled this booking.')).toBeVisible();
   expect(await bookings()).toMatchObject([{ status: 'cancelled' }]);
+
+  // A list that was restored from storage is brought up to date like any other.
+  await page.goto('/app/bookings');
+  await expect(page.getByRole('group', { name: 'Your booking' })).toHaveText([
+    /Cancelled/,
+    /Accepted/,
+  ]);
 });
 
 test.describe('on real roads', () => {

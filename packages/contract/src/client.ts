@@ -21,7 +21,7 @@ export type Client<T extends Endpoints> = {
     : (input: CallInput<T[Name]>) => Promise<Output<T[Name]>>;
 };
 
-type Fields = Record<string, string | number | boolean | undefined>;
+type Fields = Record<string, string | number | boolean | null | undefined>;
 type AnyInput = Partial<Record<InputPart, Fields>> & {
   file?: Blob;
   signal?: AbortSignal;
@@ -30,9 +30,10 @@ type AnyInput = Partial<Record<InputPart, Fields>> & {
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
+/** Null is left out too: it is what a first page's cursor becomes once stored as JSON. */
 const pairs = (fields: Fields = {}): [string, string][] =>
   Object.entries(fields).flatMap(([key, value]) =>
-    value === undefined ? [] : [[key, String(value)]],
+    value === undefined || value === null ? [] : [[key, String(value)]],
   );
 
 /** The path and query string of a request. */
