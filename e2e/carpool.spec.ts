@@ -141,9 +141,10 @@ test('check 11: offline, a viewed trip reopens, Book says so, and nothing is sen
 
   await openSignedIn(page, passenger, '/app/bookings');
   await kept('AB 1234 RB');
+  // Before leaving: a page that is loading as the service worker starts is not taken over by it.
+  await readyForOffline(page);
   await page.goto(`/app/trips/${trip.id}`);
   await kept(trip.id);
-  await readyForOffline(page);
   await page.context().setOffline(true);
 
   await page.goto('/app/bookings');
