@@ -3,7 +3,13 @@ import { endSessions } from './sessions';
 import { unlockSignIn } from './sign-in-records';
 
 export { ACCOUNT_RETENTION_DAYS } from './retention';
-export { authenticate, endSessions, sessionsEnded, type Session } from './sessions';
+export {
+  authenticate,
+  endSessions,
+  sessionsEnded,
+  survivingSessions,
+  type Session,
+} from './sessions';
 export { unlockSignIn } from './sign-in-records';
 export {
   accountChanged,

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, toIso } from '@carpool/rules/time';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/handlers';
 import { channel } from '../../platform/bus';
@@ -63,6 +64,16 @@ export async function authenticate(
     await db.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();
   }
   return { id, sessionId, roles, expiresAtMs };
+}
+
+/** Which of these sessions have not been ended. */
+export async function survivingSessions(db: Db, sessionIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where(sql<boolean>`id = any(${sessionIds}::uuid[])`)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** Ends one of a user's sessions, or all of them. */

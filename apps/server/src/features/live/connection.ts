@@ -43,6 +43,10 @@ export class Connection {
     });
   }
 
+  get sessionId(): string | undefined {
+    return this.#session?.sessionId;
+  }
+
   /** Checks the token again. Nothing private reaches the socket until that is done. */
   recheck(): Promise<void> {
     return this.#enqueue(() => this.#check());

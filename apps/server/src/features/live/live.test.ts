@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { MAX_CLIENT_MESSAGE_BYTES, MAX_TOPICS } from '@carpool/contract/live';
 import { DAY_MS } from '@carpool/rules/time';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../../test/server';
 
@@ -109,4 +110,14 @@ test('a socket that never reads is dropped, and those that read miss nothing', a
   }
   await reading.flush();
   expect([openSockets(), count(reading, 'error')]).toEqual([1, sent]);
+});
+
+test('after events were interrupted, sockets refetch and a session that ended meanwhile is out', async () => {
+  const [ended, other] = [await server.user(), await server.user()];
+  const [gone, kept] = [await server.live(ended), await server.live(other)];
+  await server.db.deleteFrom('sessions').where('userId', '=', ended.id).execute();
+  await sql`select pg_notify('carpool', 'not an event')`.execute(server.db);
+
+  await Promise.all([gone.next('resync'), kept.next('resync')]);
+  expect([count(gone, 'signed_out'), count(kept, 'signed_out')]).toEqual([1, 0]);
 });

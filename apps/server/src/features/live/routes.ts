@@ -4,12 +4,12 @@ import type { WebSocket } from 'ws';
 import type { Feature } from '../../http/feature';
 import type { Platform } from '../../platform/platform';
 import { liveEvent } from '../../platform/store';
-import { sessionsEnded } from '../accounts/service';
+import { sessionsEnded, survivingSessions } from '../accounts/service';
 import { claimTopic, Connection, SWEEP_EVERY_MS, TRY_AGAIN_LATER } from './connection';
 import { Hub, send } from './hub';
 
 export function liveFeature(platform: Platform): Feature & { openSockets(): number } {
-  const { bus, config } = platform;
+  const { bus, config, store } = platform;
   const hub = new Hub();
   const connections = new Map<WebSocket, Connection>();
 
@@ -20,8 +20,12 @@ export function liveFeature(platform: Platform): Feature & { openSockets(): numb
     }
   });
   bus.onConnect(async () => {
-    for (const [socket, connection] of [...connections]) {
-      await connection.recheck();
+    // A sign-out may be among the events that were missed.
+    const open = [...connections];
+    const sessionIds = open.flatMap(([, { sessionId }]) => sessionId ?? []);
+    const surviving = await survivingSessions(store.db, sessionIds);
+    for (const [socket, connection] of open) {
+      if (!surviving.has(connection.sessionId ?? '')) await connection.recheck();
       send(socket, { type: 'resync' });
     }
   });
