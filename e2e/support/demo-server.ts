@@ -5,7 +5,7 @@ import { apiAt, signInAt } from '../../apps/server/test/clients';
 import type { Sandbox } from '../../apps/server/test/databases';
 import { runCarpool, startCarpool, type ServerProcess } from '../../apps/server/test/process';
 
-export const ADMIN_PHONE = '+2290190000001';
+const ADMIN_PHONE = '+2290190000001';
 
 /** The built `carpool demo`, in a process and a data folder of its own. */
 export class DemoServer {

@@ -9,7 +9,7 @@ export { expect };
 export const COTONOU = { lat: 6.3703, lng: 2.3912 };
 export const LOME = { lat: 6.1375, lng: 1.2228 };
 
-export interface DeviceOptions extends BrowserContextOptions {
+interface DeviceOptions extends BrowserContextOptions {
   /** Where the device is. Null refuses the location permission. */
   at?: { lat: number; lng: number } | null;
 }

@@ -74,7 +74,7 @@ export async function populate(url) {
 /** Memory is read from /proc, so tests that bound it run on Linux only. */
 export const canReadMemory = process.platform === 'linux';
 
-export function residentMb({ child }) {
+function residentMb({ child }) {
   return Number(/VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, 'utf8'))[1]) / 1024;
 }
 

@@ -15,7 +15,6 @@ export const language = z.enum(LANGUAGES);
 
 export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);
-export const point = z.object({ lat, lng });
 export const lngLat = z.tuple([lng, lat]);
 
 /** Text that a person typed: trimmed, bounded, and free of what PostgreSQL cannot store. */

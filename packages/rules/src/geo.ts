@@ -6,7 +6,7 @@ export interface Point {
 /** A vertex in GeoJSON order. */
 export type LngLat = [lng: number, lat: number];
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -10,7 +10,7 @@ export type Interval = [opens: string, closes: string];
 /** In the place's own time. A day without intervals is closed. */
 export type Hours = Record<Weekday, Interval[]>;
 
-export interface HoursChange {
+interface HoursChange {
   weekday: Weekday;
   time: string;
   /** Calendar days from now at the place: 0 is today, 1 tomorrow. */

@@ -5,7 +5,7 @@ import { ZONE_SOURCES, type SpeedZone, type ZoneSource } from './speed-zone';
 import { zonesAround, type ZoneIndex } from './zone-index';
 
 export const VEHICLE_KINDS = ['car', 'motorcycle'] as const;
-export type VehicleKind = (typeof VEHICLE_KINDS)[number];
+type VehicleKind = (typeof VEHICLE_KINDS)[number];
 
 export const DEFAULT_LIMIT_KMH = 50;
 

@@ -2,7 +2,7 @@ import { lngLat } from '@carpool/contract/shapes';
 import type { LngLat } from '@carpool/rules/geo';
 
 /** Six decimals are a tenth of a metre. */
-export const roundPosition = ([lng, lat]: number[]): LngLat => [
+const roundPosition = ([lng, lat]: number[]): LngLat => [
   Number(lng?.toFixed(6)),
   Number(lat?.toFixed(6)),
 ];

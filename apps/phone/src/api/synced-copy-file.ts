@@ -2,7 +2,7 @@ import { SECOND_MS } from '@carpool/rules/time';
 import { useForeground } from '../platform/foreground';
 import { largeStorage } from '../platform/large-storage';
 
-export interface StoredCopy<Item> {
+interface StoredCopy<Item> {
   cursor: string | undefined;
   items: Item[];
   syncedAt: number | null;

@@ -11,7 +11,7 @@ export interface Contents<Item, Data> {
   snapshot(): Data;
 }
 
-export interface CopyState<Data> {
+interface CopyState<Data> {
   data: Data;
   /** The phone's storage has been read. */
   opened: boolean;

@@ -4,7 +4,7 @@ import { Board } from './board';
 import { Text } from './text';
 import { makeStyles, PaintContext, shape } from './theme';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   text: string;
   spoken: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './icon';
 import { Row, type RowProps } from './row';
 import { makeStyles, shape } from './theme';
@@ -23,22 +23,6 @@ function SwitchMark({ value }: { value: boolean }): ReactNode {
   );
 }
 
-export function Switch({ label, value, onChange, disabled }: SwitchProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.target, (pressed || disabled) && styles.dimmed]}
-    >
-      <SwitchMark value={value} />
-    </Pressable>
-  );
-}
-
 /** A row that is a switch from edge to edge. */
 export function SwitchRow(
   props: SwitchProps & Pick<RowProps, 'detail' | 'icon' | 'before'>,
@@ -58,8 +42,6 @@ export function SwitchRow(
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: shape.target, justifyContent: 'center' },
-  dimmed: { opacity: 0.6 },
   track: {
     width: 54,
     height: 32,

@@ -3,7 +3,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { Job } from '../platform/jobs';
 import type { Handlers } from './handlers';
 
-export interface SampleOptions {
+interface SampleOptions {
   /** The user id of the sample account that has each role. */
   accounts: Record<Role, string>;
 }

@@ -31,7 +31,7 @@ type CallerOf<E> = E extends { access: 'public' }
     ? Caller | undefined
     : Caller;
 
-export type Request<E> = ParsedInput<E> & {
+type Request<E> = ParsedInput<E> & {
   caller: CallerOf<E>;
   /** The client's address, or the one that a trusted proxy forwarded. */
   address: () => string;

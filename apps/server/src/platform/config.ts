@@ -13,7 +13,7 @@ const isAddressRange = (range: string): boolean =>
 export const portNumber = whole(0, 65_535);
 
 /** Every setting, by the name of its environment variable. */
-export const settings = z.object({
+const settings = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected postgres://user:password@host/database')

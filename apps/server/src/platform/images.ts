@@ -2,7 +2,7 @@ import { ApiError } from '@carpool/contract/errors';
 import sharp from 'sharp';
 
 /** Above a 64-megapixel camera. Checked in the header, before any pixel is decoded. */
-export const MAX_IMAGE_PIXELS = 70_000_000;
+const MAX_IMAGE_PIXELS = 70_000_000;
 
 export interface ImageOptions {
   /** The longer side is reduced to this. A smaller image is not enlarged. */

@@ -34,7 +34,7 @@ export const IMPORT_PROBLEMS = {
 } as const;
 export type ImportProblemCode = keyof typeof IMPORT_PROBLEMS;
 
-export const importProblem = z.object({
+const importProblem = z.object({
   code: z.enum(Object.keys(IMPORT_PROBLEMS) as ImportProblemCode[]),
   /** The row number that a spreadsheet shows, or the feature's number. Absent for the whole file. */
   row: z.number().int().optional(),

@@ -4,7 +4,7 @@ import { id, text, timestamp } from '../shapes';
 
 const count = z.number().int();
 
-export const person = user.pick({ id: true, phone: true, displayName: true });
+const person = user.pick({ id: true, phone: true, displayName: true });
 export type Person = z.infer<typeof person>;
 
 export const waiting = z.object({
@@ -59,7 +59,7 @@ export type AccountDetail = z.infer<typeof accountDetail>;
 
 export const suspension = z.object({ reason: text(300, 0).optional() });
 
-export const auditSubject = z.object({
+const auditSubject = z.object({
   kind: z.enum(['place', 'user', 'zone', 'message']),
   id,
   name: z.string(),

@@ -7,7 +7,7 @@ export const MAX_PHOTOS = 8;
 export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
 
 /** Where a place first came from. */
-export const PLACE_SOURCES = ['admin', 'osm', 'file', 'sample'] as const;
+const PLACE_SOURCES = ['admin', 'osm', 'file', 'sample'] as const;
 export type PlaceSource = (typeof PLACE_SOURCES)[number];
 
 export const placeInput = z.object({

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { revision } from '../catalogue';
 import { country, id, lat, lng, timestamp } from '../shapes';
 
-export const MAX_INTERVALS_PER_DAY = 6;
+const MAX_INTERVALS_PER_DAY = 6;
 
 export const category = z.enum(CATEGORIES);
 export const serviceType = z.enum(SERVICE_TYPES);
@@ -20,14 +20,14 @@ const interval = z.tuple([
 ]);
 const intervals = z.array(interval).max(MAX_INTERVALS_PER_DAY);
 
-export const hours = z.record(z.enum(WEEKDAYS), intervals) satisfies z.ZodType<Hours>;
+const hours = z.record(z.enum(WEEKDAYS), intervals) satisfies z.ZodType<Hours>;
 
 /** A day that is left out is closed. */
 export const hoursInput = z
   .partialRecord(z.enum(WEEKDAYS), intervals)
   .transform((days) => weekOf((weekday) => days[weekday] ?? []));
 
-export const placeService = z.object({
+const placeService = z.object({
   id,
   placeId: id,
   type: serviceType,

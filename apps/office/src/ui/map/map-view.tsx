@@ -15,7 +15,7 @@ import { TownSearch } from './town-search';
 
 setWorkerUrl(workerUrl);
 
-export interface Camera {
+interface Camera {
   center: LngLat;
   zoom: number;
 }

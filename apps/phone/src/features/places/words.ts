@@ -1,4 +1,11 @@
+import { TERMS } from '@carpool/contract/terms';
+import type { Weekday } from '@carpool/rules/hours';
 import { defineCatalogue } from '../../i18n/catalogue';
+
+/** Inside a sentence, French gives a day no capital. */
+const frenchWeekdays = Object.fromEntries(
+  Object.entries(TERMS.fr.weekdays).map(([day, name]) => [day, name.toLowerCase()]),
+) as Record<Weekday, string>;
 
 /** Words that more than one of this feature's screens use. */
 export const { useT } = defineCatalogue('places', {
@@ -12,13 +19,7 @@ export const { useT } = defineCatalogue('places', {
     opens: 'opens at {{time}}',
     opensOn: 'opens {{day}} at {{time}}',
     tomorrow: 'tomorrow',
-    mon: 'Monday',
-    tue: 'Tuesday',
-    wed: 'Wednesday',
-    thu: 'Thursday',
-    fri: 'Friday',
-    sat: 'Saturday',
-    sun: 'Sunday',
+    ...TERMS.en.weekdays,
     stockUnknown: 'Stock not confirmed',
     staleServices: '{{services}}: {{stale}}',
     denied: 'Location is off for this app',
@@ -46,13 +47,7 @@ export const { useT } = defineCatalogue('places', {
     opens: 'ouvre à {{time}}',
     opensOn: 'ouvre {{day}} à {{time}}',
     tomorrow: 'demain',
-    mon: 'lundi',
-    tue: 'mardi',
-    wed: 'mercredi',
-    thu: 'jeudi',
-    fri: 'vendredi',
-    sat: 'samedi',
-    sun: 'dimanche',
+    ...frenchWeekdays,
     stockUnknown: 'Stock non confirmé',
     staleServices: '{{services}} : {{stale}}',
     denied: 'La localisation n’est pas autorisée',

@@ -2,7 +2,7 @@ import { toLngLat, toPoint, type LngLat, type Point } from '@carpool/rules/geo';
 import Supercluster from 'supercluster';
 import { clampZoom, MIN_ZOOM, pointAt, type Size, type Viewport } from './viewport';
 
-export interface Cluster extends Point {
+interface Cluster extends Point {
   id: number;
   count: number;
   /** The zoom at which it comes apart. */

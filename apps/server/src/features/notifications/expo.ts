@@ -7,7 +7,7 @@ import {
 } from 'expo-server-sdk';
 import { Pool } from 'undici';
 
-export type PushMessage = ExpoPushMessage & { to: string };
+type PushMessage = ExpoPushMessage & { to: string };
 
 export interface PushService {
   /** A ticket for each message, in order; none for a message that should be tried again. */
