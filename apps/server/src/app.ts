@@ -1,7 +1,6 @@
 import type { Endpoint } from '@carpool/contract/endpoint';
 import { endpoints } from '@carpool/contract/endpoints';
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { accountDeletionFeature } from './features/account-deletion/routes';
 import { accountsFeature } from './features/accounts/routes';
@@ -55,7 +54,6 @@ export async function createApp(platform: Platform, webDir?: string): Promise<Ap
 
   const http = createHttpServer(platform);
   observe(http, platform, () => live.openSockets());
-  await http.register(multipart);
   await http.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   const guards: Guards = {
     authenticate: (token) => authenticate(platform, token),

@@ -1,5 +1,6 @@
 import type { Access, Endpoint, InputPart } from '@carpool/contract/endpoint';
 import { ApiError } from '@carpool/contract/errors';
+import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { RawReply, type Caller, type UploadedFile } from './handlers';
 import { parse, readUpload, type Upload } from './read-input';
@@ -39,6 +40,7 @@ function send(reply: FastifyReply, endpoint: Endpoint, result: unknown): Fastify
       .code(result.status ?? status)
       .type(endpoint.produces ?? 'application/json; charset=utf-8');
     if (result.headers) reply.headers(result.headers);
+    if (result.onSent) reply.raw.on('finish', result.onSent);
     return reply.send(result.body);
   }
   if (!endpoint.output) return reply.code(204).send();
@@ -76,14 +78,19 @@ export function registerEndpoint(
     send(reply, endpoint, result);
   }
 
+  const route = { method, url: path, onRequest: onRequest.filter((hook) => hook !== undefined) };
   const { upload } = endpoint;
-  app.route({
-    method,
-    url: path,
-    onRequest: onRequest.filter((hook) => hook !== undefined),
-    handler: upload
-      ? async (request, reply) =>
-          answer(request, reply, await readUpload(request, upload.maxBytes)) ?? reply
-      : (request, reply) => answer(request, reply),
+  if (!upload) {
+    app.route({ ...route, handler: (request, reply) => answer(request, reply) });
+    return;
+  }
+  // In a scope of its own, because the plugin adds a hook to every route in its reach.
+  app.register(async (scope) => {
+    await scope.register(multipart);
+    scope.route({
+      ...route,
+      handler: async (request, reply) =>
+        answer(request, reply, await readUpload(request, upload.maxBytes)) ?? reply,
+    });
   });
 }
