@@ -17,9 +17,6 @@ export interface UploadedFile {
 
 /** A reply that is sent as it is: an image, a download, or JSON serialised ahead of time. */
 export class RawReply {
-  /** Called once the body has left the process, unless the client goes away first. */
-  onSent?: () => void;
-
   constructor(
     readonly body: string | Buffer | Readable,
     /** Lower-case names. They replace the endpoint's media type and the default `no-store`. */

@@ -40,7 +40,6 @@ function send(reply: FastifyReply, endpoint: Endpoint, result: unknown): Fastify
       .code(result.status ?? status)
       .type(endpoint.produces ?? 'application/json; charset=utf-8');
     if (result.headers) reply.headers(result.headers);
-    if (result.onSent) reply.raw.on('finish', result.onSent);
     return reply.send(result.body);
   }
   if (!endpoint.output) return reply.code(204).send();

@@ -6,14 +6,15 @@ import type { Db } from '../../db/database';
 import { channel } from '../../platform/bus';
 import type { Tx } from '../../platform/store';
 
-/** A `roles` column for any query on `users`. Roles are derived, so they cannot drift. */
+/**
+ * A `roles` column for any query on `users`. Roles are derived, so they cannot drift. With `exists`
+ * in place of `limit 1`, PostgreSQL may read a whole table to serve one page of users.
+ */
 export const rolesColumn = sql<Role[]>`array_remove(array[
   'passenger',
-  case when exists (
-    select from documents
-    where documents.owner_id = users.id and documents.kind = 'licence' and documents.status = 'approved'
-  ) then 'driver' end,
-  case when exists (select from manager_links where manager_links.user_id = users.id) then 'manager' end,
+  (select 'driver' from documents where documents.owner_id = users.id
+    and documents.kind = 'licence' and documents.status = 'approved' limit 1),
+  (select 'manager' from manager_links where manager_links.user_id = users.id limit 1),
   case when users.is_admin then 'admin' end
 ], null)`.as('roles');
 

@@ -4,7 +4,7 @@ import { packPlace } from '@carpool/contract/places/packed';
 import type { Place } from '@carpool/rules/place';
 import { createPlaceSearch } from '@carpool/rules/place-search';
 import type { Feature } from '../../http/feature';
-import type { Caller } from '../../http/handlers';
+import { RawReply, type Caller } from '../../http/handlers';
 import type { Platform } from '../../platform/platform';
 import { adminHandlers } from './admin-routes';
 import { claimPlace, listOwnClaims } from './claims';
@@ -46,7 +46,8 @@ export function placesFeature(platform: Platform): Feature<typeof placesEndpoint
     addSamples: ({ accounts }) =>
       store.transact((tx) => addSampleStations(tx, accounts.manager, gazetteer())),
     handlers: {
-      nearbyPlaces: ({ query }) => nearbyReply(places().nearestSlots(query, query, query.limit)),
+      nearbyPlaces: ({ query }) =>
+        new RawReply(nearbyReply(places().nearestSlots(query, query, query.limit))),
       getPlace: ({ params }) => places().get(params.id) ?? keptInsteadOf(params.id),
       placePhoto: ({ params, query }) => readPhoto(platform, params.id, query.size),
       searchPlaces: ({ query: { q, lat, lng, ...options } }) => {
