@@ -4,7 +4,15 @@ import { createRequire } from 'node:module';
 import { METRES_PER_DEGREE, type LngLat } from '@carpool/rules/geo';
 import { decodePolyline, encodePolyline } from '@carpool/rules/polyline';
 import { area, bboxClip, bboxPolygon, buffer, difference, featureCollection } from '@turf/turf';
-import { flatten, intersect, lineString, multiPolygon, polygon, simplify, truncate } from '@turf/turf';
+import {
+  flatten,
+  intersect,
+  lineString,
+  multiPolygon,
+  polygon,
+  simplify,
+  truncate,
+} from '@turf/turf';
 import type { BBox, GeometryCollection, MultiPolygon } from 'geojson';
 import { outlineOf } from './time-zones';
 

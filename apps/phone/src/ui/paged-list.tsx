@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListHeaderComponent={
         <Stack style={styles.item}>
           {header}
-          {data && <OfflineTag updatedAtMs={query.dataUpdatedAt} />}
+          {data && <OfflineTag updatedAtMs={query.dataUpdatedAt} failed={query.isRefetchError} />}
         </Stack>
       }
       ListFooterComponent={

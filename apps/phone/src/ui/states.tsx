@@ -61,15 +61,26 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry: () => voi
   );
 }
 
-/** The "offline" tag with the age of what is shown. It draws nothing while online. */
-export function OfflineTag({ updatedAtMs }: { updatedAtMs?: number | null }): ReactNode {
+interface OfflineTagProps {
+  updatedAtMs?: number | null;
+  /** The last refresh failed, which leaves the screen as old as being offline does. */
+  failed?: boolean;
+}
+
+/** The "offline" tag with the age of what is shown. It draws nothing while that is current. */
+export function OfflineTag({ updatedAtMs, failed }: OfflineTagProps): ReactNode {
   const t = useCommon();
   const format = useFormat();
   const nowMs = useNow();
-  if (useOnline()) return null;
+  const online = useOnline();
+  if (online && !failed) return null;
   return (
     <Stack row wrap gap="sm" aria-live="polite">
-      <Badge tone="notice" icon="offline" label={t('offline')} />
+      <Badge
+        tone="notice"
+        icon={online ? 'warning' : 'offline'}
+        label={t(online ? 'notRefreshed' : 'offline')}
+      />
       {!!updatedAtMs && (
         <Text variant="caption" color="textMuted">
           {t('updated', { age: format.age(updatedAtMs, nowMs) })}
@@ -97,7 +108,7 @@ export function Loaded<Data>({ query, skeleton, empty, children }: LoadedProps<D
   const notice = empty?.(data);
   return (
     <>
-      <OfflineTag updatedAtMs={query.dataUpdatedAt} />
+      <OfflineTag updatedAtMs={query.dataUpdatedAt} failed={!!error} />
       {notice ? <Notice {...notice} /> : children(data)}
     </>
   );

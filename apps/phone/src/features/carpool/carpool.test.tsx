@@ -172,3 +172,26 @@ it('after the trip, hides a number that it still holds, and takes a report and a
   await press('Send');
   await expectToast('Thank you for your rating');
 });
+
+it('keeps a list that could not be refreshed, and says so until it can', async () => {
+  const booking = { ...aBooking({ status: 'pending' }), trip };
+  const server = { listBookings: () => ({ items: [booking] }) };
+  const changed = () =>
+    pushLive({
+      type: 'booking_changed',
+      bookingId: booking.id,
+      tripId: trip.id,
+      status: 'pending',
+    });
+  await renderApp('MyBookings', { user: aUser(), server });
+  await screen.findByText('Cotonou');
+
+  serve({ listBookings: () => Promise.reject(new ApiError('rate_limited')) });
+  await changed();
+  await screen.findByText('not refreshed');
+  expect(screen.getByText('Cotonou')).toBeOnTheScreen();
+
+  serve(server);
+  await changed();
+  await waitFor(() => expect(screen.queryByText('not refreshed')).toBeNull());
+});
