@@ -1,13 +1,18 @@
 import { defineConfig } from 'vitest/config';
 
-/** These choose their engines themselves, so one run is enough. */
-const ENGINE_SPECIFIC = ['apps/server/src/db/embedded/**', 'apps/server/src/cli/**'];
+const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-const server = (engine: string) => ({
+/** Tests that choose their own engine run once. Without PostgreSQL, its own are reported as skipped. */
+const LEFT_TO_THE_OTHER = {
+  postgres: ['apps/server/src/db/embedded/**', 'apps/server/src/cli/**'],
+  embedded: hasPostgres ? ['**/two-processes.test.ts'] : [],
+};
+
+const server = (engine: 'embedded' | 'postgres') => ({
   test: {
     name: engine,
     include: ['apps/server/**/*.test.ts'],
-    exclude: ['**/node_modules/**', ...(engine === 'postgres' ? ENGINE_SPECIFIC : [])],
+    exclude: ['**/node_modules/**', ...LEFT_TO_THE_OTHER[engine]],
     // Loading the server costs more than most files' tests.
     isolate: false,
     env: { TEST_ENGINE: engine },
@@ -32,7 +37,7 @@ export default defineConfig({
       },
       server('embedded'),
       { test: { ...server('embedded').test, name: 'faults', include: ['faults/*.test.ts'] } },
-      ...(process.env.TEST_DATABASE_URL ? [server('postgres')] : []),
+      ...(hasPostgres ? [server('postgres')] : []),
     ],
   },
 });

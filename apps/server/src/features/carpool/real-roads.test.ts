@@ -15,11 +15,10 @@ import {
   search,
 } from '../../../test/carpool';
 import { hasRealData, realData } from '../../../test/real-data';
-import { engine, useTestServer } from '../../../test/server';
+import { useTestServer } from '../../../test/server';
 import { importOsm } from '../osm/command';
 
-// The import is slow and the engine makes no difference to a route, so one of them will do.
-describe.runIf(hasRealData && engine === 'embedded')('on the real roads', () => {
+describe.runIf(hasRealData)('on the real roads', () => {
   const server = useTestServer();
 
   it('finds Cotonou–Parakou for Bohicon to Dassa-Zoumé, with no stop typed', async () => {
