@@ -14,6 +14,10 @@ import { VERSION } from '../../platform/version';
 import { MANIFEST_FILE, ROWS_PER_BATCH, tableFile, type Manifest } from './manifest';
 import { listSequences, listTables } from './schema';
 
+/** JSON allows Unicode's line separators inside a string, and Node 24 breaks lines at them. */
+const toLine = (json: string): string =>
+  `${json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
+
 async function dumpTable(db: Db, table: string, path: string): Promise<number> {
   let count = 0;
   async function* batches(): AsyncGenerator<string> {
@@ -23,7 +27,7 @@ async function dumpTable(db: Db, table: string, path: string): Promise<number> {
       }>`fetch ${sql.lit(ROWS_PER_BATCH)} from dump`.execute(db);
       if (rows.length === 0) return;
       count += rows.length;
-      yield rows.map(({ row }) => `${row}\n`).join('');
+      yield rows.map(({ row }) => toLine(row)).join('');
     }
   }
   await sql`declare dump no scroll cursor for
